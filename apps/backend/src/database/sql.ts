@@ -1,0 +1,56 @@
+/** SQL text with its bind values. An interpolated Sql is inlined; any other value is bound. */
+export class Sql {
+  constructor(
+    private readonly strings: readonly string[],
+    private readonly parts: readonly unknown[],
+    readonly isPrepared = false,
+  ) {}
+
+  /** Returns the text with numbered placeholders, and appends their values to `values`. */
+  render(values: unknown[]): string {
+    let text = this.strings[0] ?? "";
+    this.parts.forEach((part, index) => {
+      text += part instanceof Sql ? part.render(values) : `$${values.push(part)}`;
+      text += this.strings[index + 1];
+    });
+    return text;
+  }
+}
+
+export function sql(strings: TemplateStringsArray, ...parts: unknown[]): Sql {
+  return new Sql(strings, parts);
+}
+
+/**
+ * A statement that each connection plans once. Use it for lookups and writes by key. A list whose
+ * best plan depends on its values must use `sql`: PostgreSQL may switch to a generic plan.
+ */
+export function preparedSql(strings: TemplateStringsArray, ...parts: unknown[]): Sql {
+  return new Sql(strings, parts, true);
+}
+
+export const EMPTY_SQL = sql``;
+
+/** Inlines `text` unescaped. Only for identifiers and keywords written in the source. */
+export function rawSql(text: string): Sql {
+  return new Sql([text], []);
+}
+
+export function joinSql(fragments: readonly Sql[], separator: string): Sql {
+  const separators = fragments.map((_fragment, index) => (index === 0 ? "" : separator));
+  return new Sql([...separators, ""], fragments);
+}
+
+/** Joins conditions with AND, skipping absent filters such as `query.tag && sql`...``. */
+export function joinConditions(conditions: readonly (Sql | false | "" | null | undefined)[]): Sql {
+  const present = conditions.filter((condition) => condition instanceof Sql);
+  return present.length === 0 ? sql`true` : sql`(${joinSql(present, ") AND (")})`;
+}
+
+/** The SET list of a PATCH. Keys are column names; an undefined value leaves its column alone. */
+export function buildAssignments(valuesByColumn: Record<string, unknown>): Sql {
+  const assignments = Object.entries(valuesByColumn)
+    .filter(([, value]) => value !== undefined)
+    .map(([column, value]) => sql`${rawSql(column)} = ${value}`);
+  return assignments.length === 0 ? sql`updated_at = updated_at` : joinSql(assignments, ", ");
+}

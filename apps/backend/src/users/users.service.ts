@@ -1,0 +1,42 @@
+import { Injectable } from "@nestjs/common";
+import { normalizeIdentifier } from "@roundbook/domain/accounts";
+import type { Caller, Tenant } from "../access/caller.ts";
+import { InvalidFieldsError } from "../common/api-error.ts";
+import type { PageQueryDto } from "../common/dto/page.dto.ts";
+import { IdType, StringType } from "../common/fields/index.ts";
+import { buildPage, parsePageRequest } from "../common/paging.ts";
+import type { UserPageDto } from "./dto/user.dto.ts";
+import { type NewUser, type UserName, UsersRepository } from "./users.repository.ts";
+
+@Injectable()
+export class UsersService {
+  constructor(private readonly repository: UsersRepository) {}
+
+  async listUsers(caller: Caller, query: PageQueryDto): Promise<UserPageDto> {
+    const page = parsePageRequest(query, [StringType, IdType]);
+    const users = await this.repository.listUsers(caller, page);
+    return buildPage(users, page, (user) => [user.displayName, user.id]);
+  }
+
+  /** Checks the users who are about to be given something. `field` is the request field to blame. */
+  async requireActiveUsers(
+    tenant: Tenant,
+    userIds: readonly string[],
+    field: string,
+  ): Promise<UserName[]> {
+    const users = await this.repository.lockActiveUsers(tenant, userIds);
+    if (users.length < new Set(userIds).size) {
+      throw new InvalidFieldsError({ [field]: "Choose an active colleague" });
+    }
+    return users;
+  }
+
+  async addUser(tenant: Tenant, user: NewUser): Promise<string> {
+    const id = await this.repository.insertUser(tenant, {
+      ...user,
+      account: normalizeIdentifier(user.account),
+    });
+    if (!id) throw new InvalidFieldsError({ account: "This account is already in use" });
+    return id;
+  }
+}
