@@ -1,0 +1,58 @@
+import XIcon from "lucide-react-native/icons/x";
+import type { PropsWithChildren, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Icon } from "../display/Icon";
+import { Text } from "../display/Text";
+import { useTheme } from "../theme/use-theme";
+import { Touchable } from "./Touchable";
+
+type ChipProps = {
+  label: string;
+  onPress: () => void;
+  isActive?: boolean;
+  /** "toggle" switches on and off, "remove" shows a cross, and "open" leads to a list of choices. */
+  action?: "open" | "toggle" | "remove";
+};
+
+export function Chip({ label, onPress, isActive = false, action = "open" }: ChipProps): ReactNode {
+  const { tw } = useTheme();
+  const color = isActive ? "accent" : "main";
+  return (
+    <Touchable
+      role={action === "toggle" ? "checkbox" : "button"}
+      aria-checked={action === "toggle" ? isActive : undefined}
+      aria-label={action === "remove" ? `Remove ${label}` : label}
+      onPress={onPress}
+      style={tw`min-h-11 max-w-72 justify-center`}
+    >
+      <View
+        style={tw.style(
+          "min-h-8 flex-row items-center gap-1 rounded-full border px-3",
+          isActive ? "border-accent-mark bg-accent-fill" : "border-control bg-card",
+        )}
+      >
+        <Text variant="label" color={color} numberOfLines={1} style={tw`shrink`}>
+          {label}
+        </Text>
+        {action === "remove" && <Icon icon={XIcon} size={14} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** One scrolling row on a phone, wrapping rows on a wide screen. */
+export function ChipRow({ children }: PropsWithChildren): ReactNode {
+  const { tw, isWide } = useTheme();
+  if (isWide) return <View style={tw`flex-row flex-wrap gap-x-2`}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={tw`-mx-4 shrink-0 grow-0`}
+      contentContainerStyle={tw`gap-2 px-4`}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,23 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
+import { type PropsWithChildren, type ReactNode, useMemo } from "react";
+import { useColorScheme, useWindowDimensions } from "react-native";
+import { DARK_THEME, LIGHT_THEME, ThemeContext, WIDE_BREAKPOINT } from "./use-theme";
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const isDark = useColorScheme() === "dark";
+  const isWide = useWindowDimensions().width >= WIDE_BREAKPOINT;
+  const theme = useMemo(
+    () => ({ ...(isDark ? DARK_THEME : LIGHT_THEME), isWide }),
+    [isDark, isWide],
+  );
+  const navigationTheme = useMemo(() => {
+    const base = theme.isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: theme.colors.page } };
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,35 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useTheme } from "@/components/theme/use-theme";
+import { useLiveUpdates } from "@/lib/realtime/use-live-updates";
+import { AccountContext } from "@/lib/session/account-context";
+import { sessionStore } from "@/lib/session/session-store";
+import { useStore } from "@/lib/use-store";
+import { Sidebar } from "./Sidebar";
+
+function AppShell(): ReactNode {
+  const { tw, isWide } = useTheme();
+  useLiveUpdates();
+  return (
+    <View style={tw`flex-1 flex-row bg-page`}>
+      {isWide && <Sidebar />}
+      <View role="main" style={tw`flex-1`}>
+        <Stack screenOptions={{ headerShown: false, title: "Roundbook" }} />
+      </View>
+    </View>
+  );
+}
+
+export function SignedInLayout(): ReactNode {
+  const { account } = useStore(sessionStore);
+  if (!account) return null;
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={account.queryClient}>
+        <AppShell />
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}
