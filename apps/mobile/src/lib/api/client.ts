@@ -65,6 +65,15 @@ export async function sendRequest<Response>(
   }
 }
 
+/** The address and headers of a GET that a native module sends in place of axios. */
+export function resolveRequest(
+  url: string,
+  params?: object,
+): { uri: string; headers: Record<string, string> } {
+  const headers = { Authorization: `Bearer ${currentCredentials?.token}` };
+  return { uri: http.getUri({ url, params }), headers };
+}
+
 async function sendWrite<Response>(method: string, url: string, data?: unknown): Promise<Response> {
   const request = JSON.stringify([method, url, data]);
   const key = unansweredKeysByRequest.get(request) ?? generateId();
