@@ -1,4 +1,9 @@
 import { Module } from "@nestjs/common";
+import { ScheduledJobsRepository } from "./scheduled-jobs.repository.ts";
+import { ScheduledJobsService } from "./scheduled-jobs.service.ts";
 
-@Module({})
+@Module({
+  providers: [ScheduledJobsService, ScheduledJobsRepository],
+  exports: [ScheduledJobsService],
+})
 export class MaintenanceModule {}
