@@ -5,8 +5,14 @@ import compression from "compression";
 import { AppModule } from "../app.module.ts";
 import type { Clock } from "../common/clock.ts";
 import type { Settings } from "../settings.ts";
+import { createLogger, createNestLogger } from "./logger.ts";
 import { serveOpenApiDocument } from "./openapi.ts";
+import { logRequests, REQUEST_ID_HEADER } from "./request-log.ts";
+import { preventCaching, setSecurityHeaders } from "./security-headers.ts";
 import { serveWebApp } from "./web-app.ts";
+
+// Longer than a proxy's usual 60 seconds, so the proxy never reuses a connection that is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export type AppOptions = { settings: Settings; clock?: Clock; webAppDirectory?: string };
 
@@ -15,21 +21,30 @@ export async function createApp({
   clock,
   webAppDirectory,
 }: AppOptions): Promise<NestExpressApplication> {
+  const logger = createLogger(settings.logLevel);
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(settings, clock),
-    {
-      bodyParser: false,
-      logger: ["warn", "error"],
-    },
+    { bodyParser: false, abortOnError: false, logger: createNestLogger(logger) },
   );
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.disable("x-powered-by");
   app.set("etag", false);
-  if (settings.corsOrigins.length > 0)
-    app.enableCors({ origin: settings.corsOrigins, maxAge: 7200 });
+  app.set("trust proxy", settings.trustedProxies);
+
+  app.use(logRequests(logger), setSecurityHeaders);
+  if (settings.corsOrigins.length > 0) {
+    app.enableCors({
+      origin: settings.corsOrigins,
+      exposedHeaders: ["Content-Disposition", "Retry-After", REQUEST_ID_HEADER],
+      maxAge: 7200,
+    });
+  }
   // Below this size, compressing costs the server more time than a list page takes to build.
   app.use(compression({ threshold: "32kb" }));
+  if (webAppDirectory) serveWebApp(app, webAppDirectory);
+
+  app.use(preventCaching);
   app.useBodyParser("json", { limit: MAX_BODY_BYTES });
   serveOpenApiDocument(app);
-  if (webAppDirectory) serveWebApp(app, webAppDirectory);
   return app;
 }
