@@ -1,4 +1,26 @@
 import { Module } from "@nestjs/common";
+import { GroupsModule } from "../groups/groups.module.ts";
+import { UsersModule } from "../users/users.module.ts";
+import { CustomerAccessModule } from "./customer-access.module.ts";
+import { CustomerListRepository } from "./customer-list.repository.ts";
+import { CustomerListService } from "./customer-list.service.ts";
+import { CustomersController } from "./customers.controller.ts";
+import { CustomersRepository } from "./customers.repository.ts";
+import { CustomersService } from "./customers.service.ts";
+import { SearchTextRepository } from "./search-text.repository.ts";
+import { SearchTextService } from "./search-text.service.ts";
 
-@Module({})
+@Module({
+  imports: [CustomerAccessModule, GroupsModule, UsersModule],
+  controllers: [CustomersController],
+  providers: [
+    CustomersService,
+    CustomersRepository,
+    CustomerListService,
+    CustomerListRepository,
+    SearchTextService,
+    SearchTextRepository,
+  ],
+  exports: [CustomersService, SearchTextService],
+})
 export class CustomersModule {}

@@ -1,0 +1,80 @@
+import type { CustomerSort } from "@roundbook/domain/customers";
+import type { Caller } from "../access/caller.ts";
+import {
+  buildCustomerVisibility,
+  buildSharedCustomerIdsQuery,
+  buildTeamCondition,
+  isInTeam,
+} from "../access/visibility.ts";
+import type { PageRequest } from "../common/paging.ts";
+import { joinConditions, joinSql, rawSql, type Sql, sql } from "../database/sql.ts";
+import { buildCustomerMatch, buildWatchedIdsQuery } from "./customer-sql.ts";
+import type { CustomerFiltersDto } from "./dto/customer-filters.dto.ts";
+
+export type CustomerListRequest = {
+  filters: CustomerFiltersDto;
+  sort: CustomerSort;
+  page: PageRequest;
+};
+
+/** Each scope costs planning time, so a larger team shares one scan of the company's sort index. */
+const MAX_OWNER_SCOPE_COUNT = 4;
+
+const SORT_KEYS = {
+  name: { column: "name", direction: "ASC", comparison: ">" },
+  lastVisit: { column: "visit_key", direction: "DESC", comparison: "<" },
+};
+
+export function buildSortOrder(sort: CustomerSort, alias: string): Sql {
+  const { column, direction } = SORT_KEYS[sort];
+  return rawSql(`${alias}.${column} ${direction}, ${alias}.id ${direction}`);
+}
+
+// A scope is a condition on `customer c` that one index serves. IS TRUE hides a condition from the
+// planner, which would otherwise pick another index for it.
+
+/** The visible customers among those that `idsQuery` returns. */
+export function buildIdScope(caller: Caller, idsQuery: Sql): Sql {
+  return sql`c.id = ANY(ARRAY(${idsQuery})) AND ${buildCustomerVisibility(caller, "c")} IS TRUE`;
+}
+
+/** Disjoint scopes that hold every visible customer that `filters` can match, and no hidden one. */
+export function buildVisibleScopes(caller: Caller, filters: CustomerFiltersDto): Sql[] {
+  const poolScope = sql`c.owner_id IS NULL`;
+  const buildOwnerScope = (ownerId: string): Sql => sql`c.owner_id = ${ownerId}`;
+  const guestScope = sql`c.id = ANY(ARRAY(${buildSharedCustomerIdsQuery(caller)}))
+    AND (${buildTeamCondition(caller, "c.owner_id")}) IS FALSE`;
+
+  if (filters.watched) return [buildIdScope(caller, buildWatchedIdsQuery(caller))];
+  if (filters.unowned) return [poolScope];
+  if (filters.ownerId) {
+    return [isInTeam(caller, filters.ownerId) ? buildOwnerScope(filters.ownerId) : guestScope];
+  }
+  if (caller.teamIds && caller.teamIds.length <= MAX_OWNER_SCOPE_COUNT) {
+    return [...caller.teamIds.map(buildOwnerScope), poolScope, guestScope];
+  }
+  return [sql`${buildCustomerVisibility(caller, "c")} IS TRUE`];
+}
+
+/** The id, sort key and `extraColumns` of the next `page.fetchCount` matches in `scopes`, in order. */
+export function buildOrderedScan(
+  caller: Caller,
+  { filters, sort, page }: CustomerListRequest,
+  scopes: Sql[],
+  extraColumns: string[] = [],
+): Sql {
+  const { column, comparison } = SORT_KEYS[sort];
+  const columns = rawSql(["id", column, ...extraColumns].join(", "));
+  const condition = joinConditions([
+    sql`c.deleted_at IS NULL`,
+    buildCustomerMatch(caller, filters, "c"),
+    page.after &&
+      sql`(c.${rawSql(column)}, c.id) ${rawSql(comparison)} (${page.after[0]}, ${page.after[1]})`,
+  ]);
+  const orderAndLimit = sql`ORDER BY ${buildSortOrder(sort, "c")} LIMIT ${page.fetchCount}`;
+  const branches = scopes.map(
+    (scope) =>
+      sql`(SELECT ${columns} FROM customer c WHERE ${scope} AND ${condition} ${orderAndLimit})`,
+  );
+  return sql`SELECT * FROM (${joinSql(branches, " UNION ALL ")}) c ${orderAndLimit}`;
+}

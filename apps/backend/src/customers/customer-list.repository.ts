@@ -1,0 +1,99 @@
+import { Injectable } from "@nestjs/common";
+import { parseSearchTerms } from "@roundbook/domain/search";
+import type { Caller } from "../access/caller.ts";
+import { buildCustomerVisibility } from "../access/visibility.ts";
+import type { PageRequest } from "../common/paging.ts";
+import { joinSql, type Sql, sql } from "../database/sql.ts";
+import {
+  buildIdScope,
+  buildOrderedScan,
+  buildSortOrder,
+  buildVisibleScopes,
+  type CustomerListRequest,
+} from "./customer-list-sql.ts";
+import { buildCustomerColumns, buildCustomerMatch } from "./customer-sql.ts";
+import type { CustomerFiltersDto } from "./dto/customer-filters.dto.ts";
+import type { CustomerDto } from "./dto/customer.dto.ts";
+import type { TagDto } from "./dto/tag.dto.ts";
+
+export const PROBE_ROW_COUNT = 2000;
+
+/** The ids that the search and tag indexes return, or undefined when neither filter is set. */
+function buildIndexedIdsQuery({ q = "", tag }: CustomerFiltersDto): Sql | undefined {
+  const terms = parseSearchTerms(q);
+  const queries: Sql[] = [];
+  if (terms.length > 0) queries.push(sql`SELECT * FROM search_customer_ids(${terms})`);
+  if (tag) queries.push(sql`SELECT customer_id FROM customer_tag WHERE tag = ${tag}`);
+  return queries.length > 0 ? joinSql(queries, " INTERSECT ") : undefined;
+}
+
+/** LIMIT keeps this a primary-key lookup for each row of `page`. */
+function buildDetailJoin(caller: Caller): Sql {
+  return sql`CROSS JOIN LATERAL (
+    SELECT ${buildCustomerColumns(caller, "c")} FROM customer c WHERE c.id = page.id LIMIT 1) detail`;
+}
+
+@Injectable()
+export class CustomerListRepository {
+  /**
+   * An index lookup costs as much as there are matches in the company, so a search or tag first
+   * probes the next rows in sort order, which fills the page whenever matches are common.
+   */
+  async listCustomers(caller: Caller, request: CustomerListRequest): Promise<CustomerDto[]> {
+    const scopes = buildVisibleScopes(caller, request.filters);
+    const indexedIdsQuery = buildIndexedIdsQuery(request.filters);
+    if (!indexedIdsQuery) return this.scanScopes(caller, request, scopes);
+    return (
+      (await this.probeScopes(caller, request, scopes)) ??
+      this.scanScopes(caller, request, [buildIdScope(caller, indexedIdsQuery)])
+    );
+  }
+
+  /** The tags of visible customers. The recursion skips from each distinct tag to the next. */
+  listTags(caller: Caller, { after, fetchCount }: PageRequest): Promise<TagDto[]> {
+    return caller.db.queryRows(sql`
+      WITH RECURSIVE distinct_tag(name) AS (
+        (SELECT tag FROM customer_tag WHERE tag > ${after?.[0] ?? ""} ORDER BY tag LIMIT 1)
+        UNION ALL
+        SELECT following.tag FROM distinct_tag,
+          LATERAL (SELECT tag FROM customer_tag WHERE tag > name ORDER BY tag LIMIT 1) following
+      )
+      SELECT name FROM distinct_tag
+      WHERE (SELECT true FROM customer_tag t WHERE t.tag = distinct_tag.name
+        AND (SELECT ${buildCustomerVisibility(caller, "c")} FROM customer c WHERE c.id = t.customer_id)
+        LIMIT 1)
+      LIMIT ${fetchCount}`);
+  }
+
+  private scanScopes(
+    caller: Caller,
+    request: CustomerListRequest,
+    scopes: Sql[],
+  ): Promise<CustomerDto[]> {
+    return caller.db.queryRows(sql`
+      SELECT detail.* FROM (${buildOrderedScan(caller, request, scopes)}) page ${buildDetailJoin(caller)}
+      ORDER BY ${buildSortOrder(request.sort, "page")}`);
+  }
+
+  /** Returns undefined when the probe reached its last row, so that matches may lie beyond it. */
+  private async probeScopes(
+    caller: Caller,
+    { filters: { q, tag, ...filters }, sort, page }: CustomerListRequest,
+    scopes: Sql[],
+  ): Promise<CustomerDto[] | undefined> {
+    const probeRequest = { filters, sort, page: { ...page, fetchCount: PROBE_ROW_COUNT } };
+    const order = buildSortOrder(sort, "c");
+    const rows = await caller.db.queryRows<CustomerDto & { isProbeEnd: boolean }>(sql`
+      SELECT detail.*, page.is_probe_end FROM (
+        SELECT * FROM (
+          SELECT *, row_number() OVER (ORDER BY ${order} ROWS CURRENT ROW) = ${PROBE_ROW_COUNT} AS is_probe_end
+          FROM (${buildOrderedScan(caller, probeRequest, scopes, ["search_text", "tags"])}) c
+        ) c
+        WHERE is_probe_end OR (${buildCustomerMatch(caller, { q, tag }, "c")})
+        ORDER BY ${order} LIMIT ${page.fetchCount}
+      ) page ${buildDetailJoin(caller)}
+      ORDER BY ${buildSortOrder(sort, "page")}`);
+    if (rows.at(-1)?.isProbeEnd) return undefined;
+    return rows.map(({ isProbeEnd, ...customer }) => customer);
+  }
+}
