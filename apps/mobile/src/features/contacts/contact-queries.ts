@@ -1,0 +1,24 @@
+import type { ContactDto } from "@roundbook/backend/contacts/dto/contact.dto";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { contactsApi } from "@/lib/api/resources/contacts";
+import { useApiQuery } from "@/lib/api/use-api-query";
+import type { WithSyncStatus } from "@/lib/offline/pending-records";
+import { usePendingList } from "@/lib/offline/use-outbox";
+import { useIsCustomerUnsent } from "../customers/customer-queries";
+
+export type Contact = WithSyncStatus<ContactDto>;
+
+/** An empty `customerId` fetches nothing. */
+export function useContactsQuery(customerId: string): {
+  query: UseQueryResult<ContactDto[]>;
+  contacts: Contact[] | undefined;
+} {
+  const isCustomerUnsent = useIsCustomerUnsent(customerId);
+  const query = useApiQuery({
+    queryKey: ["contacts", customerId],
+    queryFn: () => contactsApi.listContacts(customerId),
+    enabled: customerId !== "" && !isCustomerUnsent,
+  });
+  const contacts = usePendingList("contact", query, (contact) => contact.customerId === customerId);
+  return { query, contacts: contacts ?? (isCustomerUnsent ? [] : undefined) };
+}

@@ -1,0 +1,67 @@
+import type { CustomerListQueryDto } from "@roundbook/backend/customers/dto/customer-filters.dto";
+import type { CustomerDto } from "@roundbook/backend/customers/dto/customer.dto";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { hasErrorCode } from "@/lib/api/api-error";
+import { customersApi } from "@/lib/api/resources/customers";
+import { type PagedQuery, useApiQuery, usePagedQuery } from "@/lib/api/use-api-query";
+import type { WithSyncStatus } from "@/lib/offline/pending-records";
+import { usePendingList, usePendingRecord, useUnsentItems } from "@/lib/offline/use-outbox";
+import { useCompanyToday } from "@/lib/session/account-context";
+import { matchesFilters } from "./customer-filters";
+
+export type Customer = WithSyncStatus<CustomerDto>;
+
+/** The customer was created on this device, and the server does not have it yet. */
+export function useIsCustomerUnsent(customerId: string): boolean {
+  return useUnsentItems().some(({ previews }) =>
+    previews.some(({ recordId, isNew }) => isNew && recordId === customerId),
+  );
+}
+
+/** An empty `id` fetches nothing. */
+export function useCustomerQuery(id: string): {
+  query: UseQueryResult<CustomerDto>;
+  customer: Customer | undefined;
+} {
+  const isUnsent = useIsCustomerUnsent(id);
+  const query = useApiQuery({
+    queryKey: ["customers", "detail", id],
+    queryFn: () => customersApi.getCustomer(id),
+    enabled: id !== "" && !isUnsent,
+  });
+  const customer = usePendingRecord("customer", id, query);
+  // The cache keeps the last copy of a customer that has since been deleted or hidden.
+  return { query, customer: hasErrorCode(query.error, "not_found") ? undefined : customer };
+}
+
+export function useCustomersQuery(listQuery: CustomerListQueryDto): {
+  query: PagedQuery<CustomerDto>;
+  customers: Customer[] | undefined;
+} {
+  const today = useCompanyToday();
+  const query = usePagedQuery({
+    queryKey: ["customers", "list", listQuery],
+    fetchPage: (cursor) => customersApi.listCustomers({ ...listQuery, cursor }),
+    keepsPreviousData: true,
+  });
+  // Offline, the previous filter's rows would stay on screen as if they were the result.
+  const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const customers = usePendingList(
+    "customer",
+    { data, dataUpdatedAt: query.dataUpdatedAt },
+    (customer) =>
+      // A placeholder has no fetch time, so every write already sent would count as pending.
+      !(query.isPlaceholderData && data) && matchesFilters(customer, listQuery, today),
+  );
+  return { query, customers };
+}
+
+/** The tags in use on the customers that the user can see. */
+export function useTags(): string[] {
+  const { data = [] } = useApiQuery({
+    queryKey: ["tags"],
+    queryFn: customersApi.listTags,
+    staleTime: 60_000,
+  });
+  return data.map(({ name }) => name);
+}
