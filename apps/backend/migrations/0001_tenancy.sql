@@ -1,26 +1,5 @@
 -- Up Migration
 
--- roundbook_app runs every request and sees one company. roundbook_system owns the few functions
--- that must look across companies, and takes backups. Never grant the second role to the first.
-DO $$
-DECLARE role_name text;
-BEGIN
-  FOREACH role_name IN ARRAY ARRAY['roundbook_app', 'roundbook_system'] LOOP
-    BEGIN
-      IF to_regrole(role_name) IS NULL THEN
-        EXECUTE format('CREATE ROLE %I NOLOGIN', role_name);
-      END IF;
-    -- Roles are cluster-wide, so the migration of another database can create one concurrently.
-    EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
-    END;
-    IF NOT pg_has_role(role_name, 'USAGE') THEN
-      EXECUTE format('GRANT %I TO CURRENT_USER', role_name);
-    END IF;
-  END LOOP;
-END $$;
-
-GRANT USAGE ON SCHEMA public TO roundbook_app;
-GRANT USAGE, CREATE ON SCHEMA public TO roundbook_system;
 GRANT SELECT ON schema_migration TO roundbook_app, roundbook_system;
 GRANT SELECT ON ALL SEQUENCES IN SCHEMA public TO roundbook_system;
 ALTER DEFAULT PRIVILEGES GRANT SELECT ON TABLES TO roundbook_system;

@@ -6,8 +6,8 @@ const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
 export class Settings {
   readonly databaseUrl: string;
   readonly databasePoolSize: number;
-  /** Undefined listens on every interface. */
-  readonly listenAddress: string | undefined;
+  /** An empty string listens on every interface. */
+  readonly listenAddress: string;
   readonly port: number;
   readonly corsOrigins: string[];
   readonly trustedProxies: string[];
@@ -25,7 +25,7 @@ export class Settings {
     this.databasePoolSize = Number(
       readValue("DATABASE_POOL_SIZE", buildIntegerFormat(4, 1000)) ?? 10,
     );
-    this.listenAddress = readValue("LISTEN_ADDRESS", ADDRESS_FORMAT);
+    this.listenAddress = readValue("LISTEN_ADDRESS", ADDRESS_FORMAT) ?? "";
     this.port = Number(readValue("PORT", buildIntegerFormat(0, 65535)) ?? 3000);
     this.corsOrigins = readList("CORS_ORIGINS", ORIGIN_FORMAT);
     this.trustedProxies = readList("TRUSTED_PROXIES", SUBNET_FORMAT);

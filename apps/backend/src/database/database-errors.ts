@@ -7,7 +7,8 @@ const RETRYABLE_SQLSTATE = /^(08|40|53|55P03|57|25P03)/;
 // SQLSTATE: data exception (overflow, malformed value), program limit exceeded.
 const BAD_VALUE_SQLSTATE = /^(22|54)/;
 // pg reports a lost connection with these messages and no code.
-const CONNECTION_FAILURE = /Connection terminated|not queryable|ECONNRESET|EPIPE|ETIMEDOUT/;
+const CONNECTION_FAILURE =
+  /Connection terminated|not queryable|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH/;
 
 export function translateDatabaseError(error: unknown): ApiError | undefined {
   if (error instanceof DatabaseError) {
@@ -18,4 +19,9 @@ export function translateDatabaseError(error: unknown): ApiError | undefined {
   }
   const isConnectionFailure = error instanceof Error && CONNECTION_FAILURE.test(error.message);
   return isConnectionFailure ? new ApiError("unavailable") : undefined;
+}
+
+/** When every address of a host refuses, Node throws an AggregateError with an empty message. */
+export function describeConnectionError(error: NodeJS.ErrnoException): string {
+  return error.message || String(error.code);
 }

@@ -1,13 +1,14 @@
 import { Injectable, Logger, type OnApplicationShutdown } from "@nestjs/common";
 import { getZonedDate } from "@roundbook/domain/dates";
 import type { ErrorCode } from "@roundbook/domain/errors";
-import { escapeLiteral, type Pool, type QueryArrayResult } from "pg";
+import { escapeLiteral, type Pool, type PoolClient, type QueryArrayResult } from "pg";
 import type { Caller, Identity, Tenant } from "../access/caller.ts";
 import { ApiError } from "../common/api-error.ts";
 import { Clock } from "../common/clock.ts";
 import { hashToken } from "../common/tokens.ts";
 import { Settings } from "../settings.ts";
-import { createPool } from "./pool.ts";
+import { ConnectionWatchdog } from "./connection-watchdog.ts";
+import { describeConnectionError } from "./database-errors.ts";
 import { mapRows, Transaction } from "./transaction.ts";
 
 type Work<Context, Result> = (context: Context) => Promise<Result>;
@@ -18,13 +19,15 @@ type IdentityRow = Identity & { denial: ErrorCode | null };
 @Injectable()
 export class DatabaseService implements OnApplicationShutdown {
   private readonly logger = new Logger(DatabaseService.name);
+  private readonly watchdog: ConnectionWatchdog;
   private readonly pool: Pool;
 
   constructor(
     settings: Settings,
     private readonly clock: Clock,
   ) {
-    this.pool = createPool(settings);
+    this.watchdog = new ConnectionWatchdog(settings.databaseUrl);
+    this.pool = this.watchdog.createPool(settings.databasePoolSize);
   }
 
   /** Acts for the holder of a bearer token. Throws a 401 error when the token gives no access. */
@@ -59,8 +62,21 @@ export class DatabaseService implements OnApplicationShutdown {
     return this.runTransaction("SELECT", (db) => work(db));
   }
 
+  /** Connections for LISTEN and NOTIFY, kept apart so that they never wait behind requests. */
+  createNotificationPool(size: number): Pool {
+    return this.watchdog.createPool(size);
+  }
+
   async onApplicationShutdown(): Promise<void> {
-    await this.pool.end();
+    await this.watchdog.endPools();
+  }
+
+  private async acquireClient(): Promise<PoolClient> {
+    if (!this.watchdog.isResponsive) throw new ApiError("unavailable");
+    return this.pool.connect().catch((error: Error) => {
+      this.logger.warn(`No database connection: ${describeConnectionError(error)}`);
+      throw new ApiError("unavailable");
+    });
   }
 
   private runAsCaller<Result>(
@@ -82,10 +98,7 @@ export class DatabaseService implements OnApplicationShutdown {
     firstStatement: string,
     work: (db: Transaction, firstResult: QueryArrayResult) => Promise<Result>,
   ): Promise<Result> {
-    const client = await this.pool.connect().catch((error: Error) => {
-      this.logger.warn(`No database connection: ${error.message}`);
-      throw new ApiError("unavailable");
-    });
+    const client = await this.acquireClient();
     const db = new Transaction(client);
     let result: Result;
     try {

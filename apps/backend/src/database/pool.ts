@@ -1,8 +1,9 @@
+import type { Socket } from "node:net";
 import { Logger } from "@nestjs/common";
-import { Pool, TypeOverrides, types } from "pg";
-import type { Settings } from "../settings.ts";
+import { type ClientBase, Pool, TypeOverrides, types } from "pg";
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // Set per connection, not through `options`, which a query string in DATABASE_URL would replace.
 // The role subjects even a superuser's connection to row-level security.
@@ -33,22 +34,39 @@ function createTypeParsers(): TypeOverrides {
   return parsers;
 }
 
-export function createPool(settings: Settings): Pool {
+/** Switches `client` to the application role. Throws unless row-level security applies to it. */
+export async function configureConnection(client: ClientBase): Promise<void> {
+  await client.query(CONNECTION_SETUP);
+  const { rows } = await client.query<{ table_name: string }>(`
+    SELECT polrelid::regclass::text AS table_name FROM pg_policy
+    WHERE polname = 'tenant' AND NOT row_security_active(polrelid) LIMIT 1`);
+  if (rows[0]) {
+    throw new Error(
+      `Row-level security is not active on table ${rows[0].table_name}: enable it, and give roundbook_app neither SUPERUSER nor BYPASSRLS`,
+    );
+  }
+}
+
+export function createPool(databaseUrl: string, size: number, createSocket: () => Socket): Pool {
   const logger = new Logger("Pool");
   const pool = new Pool({
-    connectionString: settings.databaseUrl,
-    max: settings.databasePoolSize,
+    connectionString: databaseUrl,
+    fallback_application_name: "roundbook",
+    max: size,
+    stream: createSocket,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 0,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits this hook
-    onConnect: (client) => client.query(CONNECTION_SETUP),
+    onConnect: configureConnection,
   });
-  // An 'error' event without a listener would end the process when the database restarts.
-  const logError = (error: Error): void =>
-    logger.warn(`Database connection lost: ${error.message}`);
-  pool.on("error", logError);
-  pool.on("connect", (client) => client.on("error", logError));
+  // An 'error' event without a listener would end the process when the database restarts. The
+  // pool re-emits the errors of its idle clients.
+  pool.on("error", () => undefined);
+  pool.on("connect", (client) =>
+    client.on("error", (error) => logger.warn(`Database connection lost: ${error.message}`)),
+  );
   return pool;
 }

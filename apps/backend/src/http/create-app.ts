@@ -2,6 +2,7 @@ import { NestFactory } from "@nestjs/core";
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import { MAX_BODY_BYTES } from "@roundbook/domain/request-limits";
 import compression from "compression";
+import type { Logger } from "pino";
 import { AppModule } from "../app.module.ts";
 import type { Clock } from "../common/clock.ts";
 import type { Settings } from "../settings.ts";
@@ -14,14 +15,19 @@ import { serveWebApp } from "./web-app.ts";
 // Longer than a proxy's usual 60 seconds, so the proxy never reuses a connection that is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export type AppOptions = { settings: Settings; clock?: Clock; webAppDirectory?: string };
+export type AppOptions = {
+  settings: Settings;
+  clock?: Clock;
+  logger?: Logger;
+  webAppDirectory?: string;
+};
 
 export async function createApp({
   settings,
   clock,
+  logger = createLogger(settings.logLevel),
   webAppDirectory,
 }: AppOptions): Promise<NestExpressApplication> {
-  const logger = createLogger(settings.logLevel);
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(settings, clock),
     { bodyParser: false, abortOnError: false, logger: createNestLogger(logger) },
