@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Badge } from "../display/Badge";
+import { CountBadge } from "../display/CountBadge";
 import { Icon, type IconProps } from "../display/Icon";
 import { useTheme } from "../theme/use-theme";
 import { Touchable } from "./Touchable";
@@ -28,7 +28,7 @@ export function IconButton({
       style={tw`h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-lg`}
     >
       <Icon size={size} {...icon} />
-      {count > 0 && <Badge label={count > 99 ? "99+" : String(count)} tone="danger" />}
+      <CountBadge count={count} />
     </Touchable>
   );
 }

@@ -12,6 +12,7 @@ import NotebookPenIcon from "lucide-react-native/icons/notebook-pen";
 import SettingsIcon from "lucide-react-native/icons/settings";
 import StarIcon from "lucide-react-native/icons/star";
 import type { ComponentType } from "react";
+import { InboxBadge } from "../inbox/InboxBadge";
 
 export type Destination = {
   label: string;
@@ -32,7 +33,7 @@ export const DESTINATIONS: Destination[] = [
   { label: "Pipeline", href: "/pipeline", icon: KanbanIcon, tabName: "pipeline" },
   { label: "Schedule", href: "/schedule", icon: CalendarDaysIcon, tabName: "schedule" },
   { label: "Follow-ups", href: "/follow-ups", icon: AlarmClockIcon },
-  { label: "Invitations", href: "/invitations", icon: InboxIcon },
+  { label: "Invitations", href: "/invitations", icon: InboxIcon, Badge: InboxBadge },
   { label: "Dashboard", href: "/dashboard", icon: ChartColumnIcon },
   { label: "Team logs", href: "/team-logs", icon: NotebookPenIcon, minimumRole: "manager" },
   { label: "Settings", href: "/settings", icon: SettingsIcon },
@@ -40,5 +41,5 @@ export const DESTINATIONS: Destination[] = [
 
 export const TAB_DESTINATIONS: Destination[] = [
   ...DESTINATIONS.filter(({ tabName }) => tabName),
-  { label: "More", href: "/more", icon: EllipsisIcon, tabName: "more" },
+  { label: "More", href: "/more", icon: EllipsisIcon, tabName: "more", Badge: InboxBadge },
 ];

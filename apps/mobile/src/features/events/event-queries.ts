@@ -1,0 +1,114 @@
+import type { EventDto } from "@roundbook/backend/events/dto/event.dto";
+import type { DateRange } from "@roundbook/domain/dates";
+import { hasOverlap } from "@roundbook/domain/events";
+import { type QueryClient, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { isFuture } from "date-fns/isFuture";
+import { eventsApi } from "@/lib/api/resources/events";
+import { useApiQuery } from "@/lib/api/use-api-query";
+import type { WithSyncStatus } from "@/lib/offline/pending-records";
+import { usePendingList, usePendingRecord, useUnsentItems } from "@/lib/offline/use-outbox";
+import { useSession } from "@/lib/session/account-context";
+import { getFetchRange } from "../schedule/schedule-ranges";
+import { getAttendeeStatus } from "./event-status";
+import { toLocalSpan } from "./event-times";
+
+export type PendingEvent = WithSyncStatus<EventDto>;
+
+export type EventsResult = {
+  query: UseQueryResult<EventDto[]>;
+  events: PendingEvent[] | undefined;
+};
+
+/** The prefix of every query whose data is a list of events. */
+const EVENT_LISTS_KEY = ["events"];
+
+/** The newest copy of an event in any cached list. Lists and the detail share one DTO. */
+function findListedEvent(
+  queryClient: QueryClient,
+  id: string,
+): { event: EventDto; fetchedAt: number } | undefined {
+  const copies = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: EVENT_LISTS_KEY })
+    .flatMap(({ state }) => {
+      const event = (state.data as EventDto[] | undefined)?.find((item) => item.id === id);
+      return event ? [{ event, fetchedAt: state.dataUpdatedAt }] : [];
+    });
+  return copies.sort((a, b) => b.fetchedAt - a.fetchedAt)[0];
+}
+
+/** The list with queued writes applied, which can move an event into it or out of it. */
+function usePendingEvents(
+  query: UseQueryResult<EventDto[]>,
+  isListed: (event: EventDto) => boolean,
+): EventsResult {
+  const queryClient = useQueryClient();
+  const editedIds = useUnsentItems()
+    .filter(({ resource, method }) => resource === "event" && method === "PATCH")
+    .map(({ recordId }) => recordId);
+  const editedElsewhere = [...new Set(editedIds)]
+    .filter((id) => !query.data?.some((event) => event.id === id))
+    .flatMap((id) => findListedEvent(queryClient, id)?.event ?? []);
+  const data = query.data && [...query.data, ...editedElsewhere];
+  const events = usePendingList("event", { data, dataUpdatedAt: query.dataUpdatedAt }, () => true)
+    ?.filter(isListed)
+    .sort((a, b) => a.startAt.localeCompare(b.startAt) || a.id.localeCompare(b.id));
+  return { query, events: data || events?.length ? events : undefined };
+}
+
+export function useEventQuery(id: string): {
+  query: UseQueryResult<EventDto>;
+  event: PendingEvent | undefined;
+} {
+  const queryClient = useQueryClient();
+  const query = useApiQuery<EventDto>({
+    queryKey: ["event", id],
+    queryFn: () => eventsApi.getEvent(id),
+    initialData: () => findListedEvent(queryClient, id)?.event,
+    initialDataUpdatedAt: () => findListedEvent(queryClient, id)?.fetchedAt,
+  });
+  return { query, event: usePendingRecord("event", id, query) };
+}
+
+/**
+ * One person's events on these days of the device, declined ones included. The request covers the
+ * surrounding month, so that Home and the day, week and month views share one cached result.
+ */
+export function useEventsQuery(range: DateRange, personId?: string): EventsResult {
+  const { user, company } = useSession();
+  const userId = personId || user.id;
+  const { startAt: from, endAt: to } = toLocalSpan(getFetchRange(range, company.weekStart));
+  const query = useApiQuery({
+    queryKey: [...EVENT_LISTS_KEY, { userId, from, to }],
+    queryFn: () => eventsApi.listEvents({ userId, from, to, includeDeclined: true }),
+  });
+  const span = toLocalSpan(range);
+  return usePendingEvents(
+    query,
+    (event) => hasOverlap(event, span) && getAttendeeStatus(event, userId) !== undefined,
+  );
+}
+
+export function useInvitationsQuery(): EventsResult {
+  const { user } = useSession();
+  const query = useApiQuery({
+    queryKey: [...EVENT_LISTS_KEY, "invitations"],
+    queryFn: eventsApi.listInvitations,
+  });
+  return usePendingEvents(
+    query,
+    (event) => getAttendeeStatus(event, user.id) === "invited" && isFuture(event.endAt),
+  );
+}
+
+/** The customer's events that have not ended. */
+export function useCustomerEventsQuery(customerId: string): EventsResult {
+  const query = useApiQuery({
+    queryKey: [...EVENT_LISTS_KEY, { customerId }],
+    queryFn: () => eventsApi.listComingCustomerEvents(customerId),
+  });
+  return usePendingEvents(
+    query,
+    (event) => event.customerId === customerId && isFuture(event.endAt),
+  );
+}
