@@ -9,20 +9,23 @@ CREATE TABLE company (
   time_zone text NOT NULL,
   week_start smallint NOT NULL DEFAULT 1 CHECK (week_start BETWEEN 0 AND 6), -- 0 is Sunday
   currency text NOT NULL,
+  requires_two_step boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CALL protect_tenant_table('company', 'id');
-CALL track_updated_at('company', 'name', 'time_zone', 'week_start', 'currency');
+CALL track_updated_at('company', 'name', 'time_zone', 'week_start', 'currency', 'requires_two_step');
 
 -- rate is the value of one unit of currency in the company's currency, which has no row here.
 CREATE TABLE currency_rate (
   company_id uuid NOT NULL REFERENCES company,
   currency text NOT NULL,
   rate numeric(20, 10) NOT NULL CHECK (rate > 0 AND rate < 1e9),
+  updated_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (company_id, currency)
 );
 CALL protect_tenant_table('currency_rate');
+CALL track_updated_at('currency_rate', 'rate');
 
 CREATE TABLE app_user (
   company_id uuid NOT NULL REFERENCES company,
@@ -35,6 +38,7 @@ CREATE TABLE app_user (
   password_hash text NOT NULL,
   must_change_password boolean NOT NULL DEFAULT false,
   push_token text,
+  created_by uuid, -- NULL for the first administrator
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (company_id, id),
@@ -45,11 +49,26 @@ CREATE INDEX ON app_user (company_id, manager_id) INCLUDE (id);
 CALL protect_tenant_table('app_user');
 CALL track_updated_at('app_user', 'account', 'display_name', 'role', 'manager_id', 'active');
 
+-- A user has a row here exactly while two-step sign-in is on.
+CREATE TABLE authenticator (
+  company_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  totp_secret text NOT NULL, -- base32
+  last_counter bigint NOT NULL, -- the time step of the last accepted code
+  recovery_code_hashes text[] NOT NULL DEFAULT '{}',
+  PRIMARY KEY (company_id, user_id),
+  FOREIGN KEY (company_id, user_id) REFERENCES app_user
+);
+CALL protect_tenant_table('authenticator');
+
 CREATE TABLE session (
   company_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL,
   token_hash text NOT NULL UNIQUE,
+  device_name text,
+  address inet, -- of the sign-in
+  pending_totp_secret text, -- shown to this session, and not yet confirmed by a code
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   last_used_at timestamptz(3) NOT NULL,
   ended_at timestamptz(3),
@@ -70,6 +89,8 @@ CREATE TABLE audit_entry (
   PRIMARY KEY (company_id, created_at, id),
   FOREIGN KEY (company_id, actor_id) REFERENCES app_user
 );
+CREATE INDEX ON audit_entry (company_id, category, created_at, id);
+CREATE INDEX ON audit_entry (company_id, actor_id, created_at, id);
 CALL protect_tenant_table('audit_entry');
 REVOKE UPDATE, DELETE ON audit_entry FROM roundbook_app;
 
@@ -88,6 +109,10 @@ BEGIN
 END $$;
 CALL protect_system_function('find_session(text)');
 
+-- A session last used before this time has expired.
+CREATE FUNCTION get_session_cutoff(request_time timestamptz) RETURNS timestamptz LANGUAGE sql STABLE
+  RETURN request_time - interval '30 days';
+
 -- The user and everyone below at any depth, deactivated users included.
 CREATE FUNCTION get_team_ids(root_id uuid) RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
 BEGIN
@@ -105,6 +130,7 @@ CREATE TYPE identity AS (
   role text,
   display_name text,
   must_change_password boolean,
+  must_set_up_two_step boolean,
   team_ids json,
   time_zone text,
   week_start smallint,
@@ -120,6 +146,7 @@ BEGIN
     CASE WHEN NOT u.active THEN 'account_disabled'
          WHEN c.subscription_status <> 'active' THEN 'subscription_inactive' END,
     c.id, u.id, NULL, u.role, u.display_name, u.must_change_password,
+    c.requires_two_step AND NOT EXISTS (SELECT FROM authenticator a WHERE a.user_id = u.id),
     to_json(CASE u.role WHEN 'sales' THEN ARRAY[u.id] WHEN 'manager' THEN get_team_ids(u.id) END),
     c.time_zone, c.week_start, c.currency
   INTO STRICT result
@@ -133,7 +160,7 @@ DECLARE
   found_session session := find_session(hash);
   result identity;
 BEGIN
-  IF found_session.id IS NULL OR found_session.last_used_at < request_time - interval '30 days' THEN
+  IF found_session.id IS NULL OR found_session.last_used_at < get_session_cutoff(request_time) THEN
     result.denial := 'session_expired';
     RETURN result;
   END IF;

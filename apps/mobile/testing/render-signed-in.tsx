@@ -14,6 +14,7 @@ export const TEST_SESSION = {
     displayName: "Olivia Owner",
     role: "sales",
     mustChangePassword: false,
+    mustSetUpTwoStep: false,
   },
   company: { code: "test", name: "Test Supply", timeZone: "UTC", weekStart: 1, currency: "USD" },
   subscriptionStatus: "active",

@@ -18,6 +18,7 @@ import {
   MINIMUM_ROLE,
 } from "./access.decorators.ts";
 import type { Caller } from "./caller.ts";
+import { assertSetupComplete } from "./setup-steps.ts";
 
 /**
  * Closes every route unless it is @Public(). This is an interceptor, not a guard, because the
@@ -57,9 +58,7 @@ export class AccessInterceptor implements NestInterceptor {
   }
 
   private assertAllowed(context: ExecutionContext, caller: Caller): void {
-    if (caller.mustChangePassword && !this.getMetadata(context, IS_ALLOWED_DURING_SETUP)) {
-      throw new ApiError("password_change_required");
-    }
+    if (!this.getMetadata(context, IS_ALLOWED_DURING_SETUP)) assertSetupComplete(caller);
     if (!hasRole(caller, this.getMetadata<Role>(context, MINIMUM_ROLE) ?? "sales")) {
       throw new ApiError("forbidden");
     }

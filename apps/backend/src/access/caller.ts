@@ -18,12 +18,16 @@ export type Identity = {
   role: Role;
   displayName: string;
   mustChangePassword: boolean;
+  mustSetUpTwoStep: boolean;
   /** The user and everyone they lead. Null for an administrator, who leads the whole company. */
   teamIds: string[] | null;
   timeZone: string;
   weekStart: number;
   currency: string;
 };
+
+/** A Caller, or a bare Tenant for the operator command and scheduled jobs. */
+export type Actor = Tenant & Partial<Pick<Identity, "userId" | "sessionId">>;
 
 /** The required first argument of every service and repository method that acts for a user. */
 export type Caller = Tenant & Identity & { /** In the company's time zone. */ today: IsoDate };

@@ -1,13 +1,30 @@
 import { Injectable } from "@nestjs/common";
-import type { Tenant } from "../access/caller.ts";
+import type { Actor, Caller } from "../access/caller.ts";
+import { InvalidFieldsError } from "../common/api-error.ts";
+import { IdType, TimestampType } from "../common/fields/index.ts";
+import { buildPage, parsePageRequest } from "../common/paging.ts";
 import { AuditRepository, type NewAuditEntry } from "./audit.repository.ts";
+import type { AuditEntryPageDto, AuditQueryDto } from "./dto/audit-entry.dto.ts";
 
 @Injectable()
 export class AuditService {
   constructor(private readonly repository: AuditRepository) {}
 
-  /** `actor` is a Caller, or a bare Tenant for the operator command and scheduled jobs. */
-  recordEntry(actor: Tenant & { userId?: string }, entry: NewAuditEntry): Promise<void> {
-    return this.repository.insertEntry(actor, actor.userId, entry);
+  recordEntry(actor: Actor, entry: NewAuditEntry): Promise<void> {
+    return this.repository.insertEntry(actor, entry);
+  }
+
+  /** Records a change to the user `userId`. */
+  recordUserEntry(actor: Actor, userId: string, description: string): Promise<void> {
+    return this.recordEntry(actor, { category: "user", description, recordId: userId });
+  }
+
+  async listEntries(caller: Caller, query: AuditQueryDto): Promise<AuditEntryPageDto> {
+    if (query.from && query.to && query.to < query.from) {
+      throw new InvalidFieldsError({ to: "The last day cannot be before the first day" });
+    }
+    const page = parsePageRequest(query, [TimestampType, IdType]);
+    const entries = await this.repository.listEntries(caller, query, page);
+    return buildPage(entries, page, (entry) => [entry.createdAt, entry.id]);
   }
 }

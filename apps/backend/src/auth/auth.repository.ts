@@ -22,7 +22,8 @@ export class AuthRepository {
     return caller.db.queryRow(preparedSql`
       SELECT c.subscription_status,
         json_build_object('id', u.id, 'companyId', c.id, 'account', u.account, 'role', u.role,
-          'displayName', u.display_name, 'mustChangePassword', u.must_change_password) AS user,
+          'displayName', u.display_name, 'mustChangePassword', u.must_change_password,
+          'mustSetUpTwoStep', ${caller.mustSetUpTwoStep}::boolean) AS user,
         json_build_object('code', c.code, 'name', c.name, 'timeZone', c.time_zone,
           'weekStart', c.week_start, 'currency', c.currency) AS company
       FROM app_user u JOIN company c ON c.id = u.company_id

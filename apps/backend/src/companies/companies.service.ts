@@ -7,6 +7,8 @@ import { StagesService } from "../stages/stages.service.ts";
 import type { NewUser } from "../users/users.repository.ts";
 import { UsersService } from "../users/users.service.ts";
 import { CompaniesRepository, type CompanyFields } from "./companies.repository.ts";
+import { requireCurrency } from "./currencies.ts";
+import { TimeZonesService } from "./time-zones.service.ts";
 
 @Injectable()
 export class CompaniesService {
@@ -15,6 +17,7 @@ export class CompaniesService {
     private readonly database: DatabaseService,
     private readonly stages: StagesService,
     private readonly users: UsersService,
+    private readonly timeZones: TimeZonesService,
   ) {}
 
   findCompanyId(code: string): Promise<string | null> {
@@ -34,7 +37,11 @@ export class CompaniesService {
   ): Promise<{ companyId: string; userId: string }> {
     return this.database.runAsTenant(randomUUID(), async (tenant) => {
       const code = normalizeIdentifier(company.code);
-      if (!(await this.repository.insertCompany(tenant, { ...company, code }))) {
+      const currency = requireCurrency(company.currency);
+      const timeZone = await this.timeZones.requireTimeZone(tenant, company.timeZone);
+      if (
+        !(await this.repository.insertCompany(tenant, { ...company, code, currency, timeZone }))
+      ) {
         throw new InvalidFieldsError({ code: `Company code "${code}" is already in use` });
       }
       await this.stages.createDefaultStages(tenant);

@@ -1,30 +1,73 @@
 import { Injectable } from "@nestjs/common";
 import type { Role } from "@roundbook/domain/roles";
-import type { Caller, Tenant } from "../access/caller.ts";
+import type { Actor, Caller, Tenant } from "../access/caller.ts";
 import { buildTeamCondition } from "../access/visibility.ts";
 import type { PageRequest } from "../common/paging.ts";
-import { joinConditions, preparedSql, sql } from "../database/sql.ts";
+import { buildAssignments, joinConditions, preparedSql, type Sql, sql } from "../database/sql.ts";
 import type { UserDto } from "./dto/user.dto.ts";
 
 export type NewUser = {
+  id?: string;
   account: string;
   displayName: string;
   role: Role;
   managerId?: string | null;
   passwordHash: string;
+  mustChangePassword?: boolean;
 };
 
+export type UserColumns = Partial<Omit<NewUser, "id"> & { active: boolean }>;
+
 export type UserName = { id: string; displayName: string };
+
+function buildUserSelect(caller: Caller): Sql {
+  return sql`
+    SELECT id, company_id, account, display_name, role, manager_id, active, updated_at,
+      ${buildTeamCondition(caller, "id")} AS in_team
+    FROM app_user`;
+}
 
 @Injectable()
 export class UsersRepository {
   listUsers(caller: Caller, { after, fetchCount }: PageRequest): Promise<UserDto[]> {
     return caller.db.queryRows(sql`
-      SELECT id, company_id, account, display_name, role, manager_id, active, updated_at,
-        ${buildTeamCondition(caller, "id")} AS in_team
-      FROM app_user
+      ${buildUserSelect(caller)}
       WHERE ${joinConditions([after && sql`(display_name, id) > (${after[0]}, ${after[1]})`])}
       ORDER BY display_name, id LIMIT ${fetchCount}`);
+  }
+
+  findUser(caller: Caller, id: string): Promise<UserDto | undefined> {
+    return caller.db.queryOptionalRow(preparedSql`${buildUserSelect(caller)} WHERE id = ${id}`);
+  }
+
+  findByAccount(tenant: Tenant, account: string): Promise<(UserName & { role: Role }) | undefined> {
+    return tenant.db.queryOptionalRow(preparedSql`
+      SELECT id, display_name, role FROM app_user WHERE account = ${account}`);
+  }
+
+  findAuthor(tenant: Tenant, id: string): Promise<{ createdBy: string | null } | undefined> {
+    return tenant.db.queryOptionalRow(
+      preparedSql`SELECT created_by FROM app_user WHERE id = ${id}`,
+    );
+  }
+
+  /** Serializes a company's user changes: the cycle and last-administrator checks span many rows. */
+  async lockDirectory(tenant: Tenant): Promise<void> {
+    await tenant.db.execute(preparedSql`
+      SELECT pg_advisory_xact_lock(hashtextextended(${`users:${tenant.companyId}`}, 0))`);
+  }
+
+  /** True when `userId` is `rootId`, or reports to `rootId` at any depth. */
+  async isInTeamOf(tenant: Tenant, rootId: string, userId: string): Promise<boolean> {
+    const rowCount = await tenant.db.execute(preparedSql`
+      SELECT WHERE ${userId}::uuid = ANY(get_team_ids(${rootId}))`);
+    return rowCount > 0;
+  }
+
+  listActiveAdministratorIds(tenant: Tenant): Promise<string[]> {
+    return tenant.db.queryColumn(
+      preparedSql`SELECT id FROM app_user WHERE role = 'admin' AND active`,
+    );
   }
 
   /** The share lock makes a concurrent deactivation wait for this transaction. */
@@ -35,12 +78,33 @@ export class UsersRepository {
   }
 
   /** Returns the id, or undefined when the account is taken. */
-  async insertUser(tenant: Tenant, user: NewUser): Promise<string | undefined> {
-    const [id] = await tenant.db.queryColumn<string>(preparedSql`
-      INSERT INTO app_user (account, display_name, role, manager_id, password_hash, created_at)
-      VALUES (${user.account}, ${user.displayName}, ${user.role}, ${user.managerId},
-        ${user.passwordHash}, ${tenant.now})
+  async insertUser(actor: Actor, user: NewUser): Promise<string | undefined> {
+    const [id] = await actor.db.queryColumn<string>(preparedSql`
+      INSERT INTO app_user (id, account, display_name, role, manager_id, password_hash,
+        must_change_password, created_by, created_at)
+      VALUES (coalesce(${user.id}, gen_random_uuid()), ${user.account}, ${user.displayName},
+        ${user.role}, ${user.managerId}, ${user.passwordHash}, ${user.mustChangePassword ?? false},
+        ${actor.userId}, ${actor.now})
       ON CONFLICT DO NOTHING RETURNING id`);
     return id;
+  }
+
+  async updateUser(tenant: Tenant, id: string, columns: UserColumns): Promise<void> {
+    const assignments = buildAssignments({
+      account: columns.account,
+      display_name: columns.displayName,
+      role: columns.role,
+      manager_id: columns.managerId,
+      active: columns.active,
+      password_hash: columns.passwordHash,
+      must_change_password: columns.mustChangePassword,
+    });
+    await tenant.db.execute(sql`UPDATE app_user SET ${assignments} WHERE id = ${id}`);
+  }
+
+  async updatePushToken(tenant: Tenant, id: string, pushToken: string | null): Promise<void> {
+    await tenant.db.execute(preparedSql`
+      UPDATE app_user SET push_token = ${pushToken}
+      WHERE id = ${id} AND push_token IS DISTINCT FROM ${pushToken}`);
   }
 }

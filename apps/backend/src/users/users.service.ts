@@ -1,12 +1,14 @@
 import { Injectable } from "@nestjs/common";
 import { normalizeIdentifier } from "@roundbook/domain/accounts";
-import type { Caller, Tenant } from "../access/caller.ts";
-import { InvalidFieldsError } from "../common/api-error.ts";
+import type { Actor, Caller, Tenant } from "../access/caller.ts";
+import { InvalidFieldsError, requireFound } from "../common/api-error.ts";
 import type { PageQueryDto } from "../common/dto/page.dto.ts";
 import { IdType, StringType } from "../common/fields/index.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
-import type { UserPageDto } from "./dto/user.dto.ts";
+import type { UserDto, UserPageDto } from "./dto/user.dto.ts";
 import { type NewUser, type UserName, UsersRepository } from "./users.repository.ts";
+
+export const ACCOUNT_IN_USE = { account: "This account is already in use" };
 
 @Injectable()
 export class UsersService {
@@ -16,6 +18,10 @@ export class UsersService {
     const page = parsePageRequest(query, [StringType, IdType]);
     const users = await this.repository.listUsers(caller, page);
     return buildPage(users, page, (user) => [user.displayName, user.id]);
+  }
+
+  async getUser(caller: Caller, id: string): Promise<UserDto> {
+    return requireFound(await this.repository.findUser(caller, id));
   }
 
   /** Checks the users who are about to be given something. `field` is the request field to blame. */
@@ -31,12 +37,17 @@ export class UsersService {
     return users;
   }
 
-  async addUser(tenant: Tenant, user: NewUser): Promise<string> {
-    const id = await this.repository.insertUser(tenant, {
+  async addUser(actor: Actor, user: NewUser): Promise<string> {
+    await this.repository.lockDirectory(actor);
+    const id = await this.repository.insertUser(actor, {
       ...user,
       account: normalizeIdentifier(user.account),
     });
-    if (!id) throw new InvalidFieldsError({ account: "This account is already in use" });
+    if (!id) throw new InvalidFieldsError(ACCOUNT_IN_USE);
     return id;
+  }
+
+  setPushToken(caller: Caller, pushToken: string | null): Promise<void> {
+    return this.repository.updatePushToken(caller, caller.userId, pushToken);
   }
 }

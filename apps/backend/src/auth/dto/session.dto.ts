@@ -17,6 +17,7 @@ export class SessionUserDto {
   @Field(StringType) displayName!: string;
   @Field(EnumType(ROLES)) role!: Role;
   @Field(BooleanType) mustChangePassword!: boolean;
+  @Field(BooleanType) mustSetUpTwoStep!: boolean;
 }
 
 export class SessionCompanyDto {
