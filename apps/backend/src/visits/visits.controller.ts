@@ -32,6 +32,12 @@ export class VisitsController {
     return this.visits.createVisit(caller, customerId, body);
   }
 
+  @Get("visits/:id")
+  @ApiOkResponse({ type: VisitDto })
+  getVisit(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<VisitDto> {
+    return this.visits.getVisit(caller, id);
+  }
+
   @Patch("visits/:id")
   @ApiOkResponse({ type: VisitDto })
   updateVisit(

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import type { Caller } from "../access/caller.ts";
+import { isInTeam } from "../access/visibility.ts";
 import { AuditService } from "../audit/audit.service.ts";
 import {
   ApiError,
@@ -38,6 +39,11 @@ export class VisitsService {
     await this.customerAccess.requireVisible(caller, customerId, "none");
     const visits = await this.repository.listVisits(caller, customerId, page);
     return buildPage(visits, page, (visit) => [visit.visitedAt, visit.id]);
+  }
+
+  async getVisit(caller: Caller, id: string): Promise<VisitDto> {
+    await this.requireVisibleVisit(caller, id);
+    return requireFound(await this.repository.findVisit(caller, id));
   }
 
   /** Accepts a customer that was deleted, merged or taken over while the visit was queued. */
@@ -95,16 +101,22 @@ export class VisitsService {
     });
   }
 
+  /** Readable by its author, the author's managers, and whoever sees its customer. */
+  private async requireVisibleVisit(caller: Caller, id: string): Promise<StoredVisit> {
+    const visit = requireFound(await this.repository.findStoredVisit(caller, id));
+    if (!isInTeam(caller, visit.authorId)) {
+      await this.customerAccess.requireVisible(caller, visit.customerId, "none");
+    }
+    return visit;
+  }
+
   /** Every write to a visit holds its customer's lock, so the visit needs none of its own. */
   private async lockOwnVisit(
     caller: Caller,
     id: string,
   ): Promise<{ visit: StoredVisit; customer: CustomerAccess }> {
-    const { customerId, authorId } = requireFound(
-      await this.repository.findStoredVisit(caller, id),
-    );
+    const { customerId, authorId } = await this.requireVisibleVisit(caller, id);
     if (authorId !== caller.userId) {
-      await this.customerAccess.requireVisible(caller, customerId, "none");
       throw new ApiError("forbidden", "Only its author can change a visit");
     }
     const customer = requireFound(
