@@ -31,6 +31,7 @@ CREATE TABLE stage_field (
   sort_order integer NOT NULL,
   created_by uuid,
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
+  deleted_at timestamptz(3),
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, stage_id) REFERENCES stage
 );
@@ -48,6 +49,7 @@ CREATE TABLE stage_tool (
   sort_order integer NOT NULL,
   created_by uuid,
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
+  deleted_at timestamptz(3),
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, stage_id) REFERENCES stage
 );
@@ -79,6 +81,8 @@ CREATE TABLE opportunity (
   CHECK ((closed_at IS NULL) = (closed_rate IS NULL))
 );
 CREATE INDEX ON opportunity (company_id, customer_id);
+CREATE INDEX ON opportunity (company_id, created_at, id) INCLUDE (owner_id, closed_at)
+  WHERE deleted_at IS NULL;
 CREATE INDEX ON opportunity (company_id, stage_id, expected_close, id)
   INCLUDE (owner_id, amount, currency) WHERE deleted_at IS NULL AND closed_at IS NULL;
 CREATE INDEX ON opportunity (company_id, owner_id, stage_id, expected_close, id)

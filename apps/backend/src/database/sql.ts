@@ -54,3 +54,8 @@ export function buildAssignments(valuesByColumn: Record<string, unknown>): Sql {
     .map(([column, value]) => sql`${rawSql(column)} = ${value}`);
   return assignments.length === 0 ? sql`updated_at = updated_at` : joinSql(assignments, ", ");
 }
+
+/** A timestamp `column` in the API's format, for JSON built in SQL, which no type parser sees. */
+export function formatJsonTimestamp(column: string): Sql {
+  return sql`to_char(${rawSql(column)}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

@@ -1,0 +1,11 @@
+import { OPPORTUNITY_STATUSES, type OpportunityStatus } from "@roundbook/domain/opportunities";
+import { PageQueryDto } from "../../common/dto/page.dto.ts";
+import { EnumType, Field, IdType } from "../../common/fields/index.ts";
+
+export class ListOpportunitiesDto extends PageQueryDto {
+  @Field(IdType, { optional: true, description: "Without it, the list holds the caller's team's" })
+  customerId?: string;
+
+  @Field(EnumType(OPPORTUNITY_STATUSES), { optional: true })
+  status?: OpportunityStatus;
+}

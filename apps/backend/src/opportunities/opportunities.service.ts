@@ -1,0 +1,105 @@
+import { randomUUID } from "node:crypto";
+import { Injectable } from "@nestjs/common";
+import type { Caller } from "../access/caller.ts";
+import { AuditService } from "../audit/audit.service.ts";
+import { assertRepeatedByAuthor, assertUnchanged, requireFound } from "../common/api-error.ts";
+import { IdType, TimestampType } from "../common/fields/index.ts";
+import { buildPage, parsePageRequest } from "../common/paging.ts";
+import { CurrencyRatesService } from "../companies/currency-rates.service.ts";
+import { CustomerAccessService } from "../customers/customer-access.service.ts";
+import { StagesService } from "../stages/stages.service.ts";
+import type { ListOpportunitiesDto } from "./dto/list-opportunities.dto.ts";
+import type { OpportunityDto, OpportunityPageDto } from "./dto/opportunity.dto.ts";
+import type { CreateOpportunityDto, UpdateOpportunityDto } from "./dto/save-opportunity.dto.ts";
+import { OpportunitiesRepository } from "./opportunities.repository.ts";
+import { OpportunityAccessService } from "./opportunity-access.service.ts";
+import { OpportunityOwnershipService } from "./opportunity-ownership.service.ts";
+
+@Injectable()
+export class OpportunitiesService {
+  constructor(
+    private readonly repository: OpportunitiesRepository,
+    private readonly access: OpportunityAccessService,
+    private readonly ownership: OpportunityOwnershipService,
+    private readonly customers: CustomerAccessService,
+    private readonly stages: StagesService,
+    private readonly rates: CurrencyRatesService,
+    private readonly audit: AuditService,
+  ) {}
+
+  async listOpportunities(
+    caller: Caller,
+    query: ListOpportunitiesDto,
+  ): Promise<OpportunityPageDto> {
+    const page = parsePageRequest(query, [TimestampType, IdType]);
+    const rows = await this.repository.listOpportunities(caller, query, page);
+    return buildPage(rows, page, ({ createdAt, id }) => [createdAt, id]);
+  }
+
+  async getOpportunity(caller: Caller, id: string): Promise<OpportunityDto> {
+    return requireFound(await this.repository.findOpportunity(caller, id));
+  }
+
+  async createOpportunity(caller: Caller, request: CreateOpportunityDto): Promise<OpportunityDto> {
+    const id = request.id ?? randomUUID();
+    const isRepeat = request.id && (await this.access.findAuthorId(caller, id));
+    const isCreated = !isRepeat && (await this.insertOpportunity(caller, id, request));
+    if (!isCreated) assertRepeatedByAuthor(caller, await this.access.findAuthorId(caller, id));
+    return this.getOpportunity(caller, id);
+  }
+
+  /** Moving an opportunity to another customer keeps its owner. */
+  async updateOpportunity(
+    caller: Caller,
+    id: string,
+    changes: UpdateOpportunityDto,
+  ): Promise<OpportunityDto> {
+    if (changes.customerId) await this.lockNewCustomer(caller, id, changes.customerId);
+    const stored = await this.access.requireEditable(caller, id, "update");
+    assertUnchanged(stored, changes);
+
+    let closedRate: string | undefined;
+    if (changes.currency && changes.currency !== stored.currency) {
+      const rate = await this.rates.requireRate(caller, changes.currency);
+      if (stored.closedAt) closedRate = rate;
+    }
+    await this.repository.updateOpportunity(caller, id, { ...changes, closedRate });
+    return this.getOpportunity(caller, id);
+  }
+
+  async deleteOpportunity(caller: Caller, id: string): Promise<void> {
+    const { title } = await this.access.requireEditable(caller, id, "update");
+    await this.repository.deleteOpportunity(caller, id);
+    await this.audit.recordEntry(caller, {
+      category: "deletion",
+      description: `Deleted opportunity ${title}`,
+      recordId: id,
+    });
+  }
+
+  /** Returns false when a concurrent request took the id. */
+  private async insertOpportunity(
+    caller: Caller,
+    id: string,
+    request: CreateOpportunityDto,
+  ): Promise<boolean> {
+    const customer = await this.customers.requireEditable(caller, request.customerId, "share");
+    const [firstStage] = await this.stages.lockStages(caller, "share");
+    const currency = request.currency ?? caller.currency;
+    await this.rates.requireRate(caller, currency);
+    return this.repository.insertOpportunity(caller, {
+      ...request,
+      id,
+      currency,
+      ownerId: await this.ownership.chooseOwnerId(caller, [customer.ownerId]),
+      stageId: requireFound(firstStage).id,
+    });
+  }
+
+  private async lockNewCustomer(caller: Caller, id: string, customerId: string): Promise<void> {
+    const stored = await this.access.requireEditable(caller, id, "none");
+    if (customerId !== stored.customerId) {
+      await this.customers.requireEditable(caller, customerId, "share");
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import { Injectable } from "@nestjs/common";
+import type { Caller, Tenant } from "../access/caller.ts";
+import { isInTeam } from "../access/visibility.ts";
+import { OpportunityOwnershipRepository } from "./opportunity-ownership.repository.ts";
+
+@Injectable()
+export class OpportunityOwnershipService {
+  constructor(private readonly repository: OpportunityOwnershipRepository) {}
+
+  /** Counts those of every owner. The caller has locked the customer. */
+  countOpen(tenant: Tenant, customerId: string): Promise<number> {
+    return this.repository.countOpen(tenant, customerId);
+  }
+
+  /** Returns how many changed owner. The caller has locked the customers. */
+  transferOpen(tenant: Tenant, customerIds: readonly string[], toUserId: string): Promise<number> {
+    return this.repository.transferOpen(tenant, customerIds, toUserId);
+  }
+
+  /** The first of `candidateIds` who is active and in the caller's team, or else the caller. */
+  async chooseOwnerId(caller: Caller, candidateIds: readonly (string | null)[]): Promise<string> {
+    for (const id of candidateIds) {
+      if (id === null || !isInTeam(caller, id)) continue;
+      if (id === caller.userId || (await this.repository.lockActiveUser(caller, id))) return id;
+    }
+    return caller.userId;
+  }
+}

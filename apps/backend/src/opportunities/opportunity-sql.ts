@@ -1,0 +1,30 @@
+import type { Caller } from "../access/caller.ts";
+import { type Sql, sql } from "../database/sql.ts";
+
+// The calling query names the opportunity `o`, its stage `s` and its customer `c`.
+// Values are in the company's currency and unrounded: round once, after summing.
+
+/** At today's rate. The company's own currency has no currency_rate row. */
+export function buildOpenValue(): Sql {
+  return sql`(o.amount * coalesce((SELECT rate FROM currency_rate WHERE currency = o.currency), 1))`;
+}
+
+/** At the closing day's rate. */
+export function buildClosedValue(): Sql {
+  return sql`(o.amount * o.closed_rate)`;
+}
+
+/** Calendar days since the last stage move or the last visit to the customer, whichever is later. */
+export function buildIdleDays(caller: Caller): Sql {
+  return sql`(${caller.today}::date
+    - (greatest(o.stage_entered_at, c.last_visit_at) AT TIME ZONE ${caller.timeZone})::date)`;
+}
+
+/** False in a stage without quiet days, which includes Won and Lost. */
+export function buildQuietCondition(caller: Caller): Sql {
+  return sql`(s.quiet_days IS NOT NULL AND ${buildIdleDays(caller)} >= s.quiet_days)`;
+}
+
+export function buildPastCloseCondition(caller: Caller): Sql {
+  return sql`(o.closed_at IS NULL AND o.expected_close < ${caller.today})`;
+}
