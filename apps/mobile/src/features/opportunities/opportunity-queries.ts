@@ -1,0 +1,59 @@
+import type { OpportunityDto } from "@roundbook/backend/opportunities/dto/opportunity.dto";
+import type { SetTickDto } from "@roundbook/backend/opportunities/dto/set-tick.dto";
+import type { StageMoveDto } from "@roundbook/backend/opportunities/dto/stage-move.dto";
+import type { OpportunityStatus } from "@roundbook/domain/opportunities";
+import { useMutation, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { showErrorToast } from "@/components/overlays/feedback";
+import { opportunitiesApi } from "@/lib/api/resources/opportunities";
+import type { ApiMutation } from "@/lib/api/use-api-mutation";
+import { type PagedQuery, useApiQuery, usePagedQuery } from "@/lib/api/use-api-query";
+import { useIsCustomerUnsent } from "../customers/customer-queries";
+
+export function useOpportunityQuery(id: string): UseQueryResult<OpportunityDto> {
+  return useApiQuery({
+    queryKey: ["opportunities", id],
+    queryFn: () => opportunitiesApi.getOpportunity(id),
+  });
+}
+
+/** Newest first. A customer that exists only on this device has none. */
+export function useCustomerOpportunitiesQuery(
+  customerId: string,
+  status: OpportunityStatus,
+): { query: PagedQuery<OpportunityDto>; opportunities: OpportunityDto[] | undefined } {
+  const isStored = !useIsCustomerUnsent(customerId) && customerId !== "";
+  const query = usePagedQuery({
+    queryKey: ["opportunities", { customerId, status }],
+    fetchPage: (cursor) => opportunitiesApi.listOpportunities({ customerId, status, cursor }),
+    enabled: isStored,
+  });
+  return { query, opportunities: isStored ? query.data : [] };
+}
+
+/** The open opportunities of the caller's team, newest first. */
+export function useTeamOpportunitiesQuery(enabled: boolean): PagedQuery<OpportunityDto> {
+  return usePagedQuery({
+    queryKey: ["opportunities", { status: "open" }],
+    fetchPage: (cursor) => opportunitiesApi.listOpportunities({ status: "open", cursor }),
+    enabled,
+  });
+}
+
+export function useStageMovesQuery(id: string): PagedQuery<StageMoveDto> {
+  return usePagedQuery({
+    queryKey: ["stage-moves", id],
+    fetchPage: (cursor) => opportunitiesApi.listMoves(id, cursor),
+  });
+}
+
+/** Stays pending until the opportunity is refetched, so a checkbox can show `variables` meanwhile. */
+export function useSetTickMutation(opportunityId: string): ApiMutation<OpportunityDto, SetTickDto> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (tick) => opportunitiesApi.setTick(opportunityId, tick),
+    // Mutations of one scope run in order, so two quick presses cannot be applied in reverse.
+    scope: { id: `ticks:${opportunityId}` },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ["opportunities"] }),
+    onError: (error) => showErrorToast(error),
+  });
+}
