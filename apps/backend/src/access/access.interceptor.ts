@@ -18,6 +18,7 @@ import {
   MINIMUM_ROLE,
 } from "./access.decorators.ts";
 import type { Caller } from "./caller.ts";
+import { FailedAttemptError, returnFailedAttempt } from "./failed-attempt.ts";
 import { assertSetupComplete } from "./setup-steps.ts";
 
 /**
@@ -52,8 +53,11 @@ export class AccessInterceptor implements NestInterceptor {
       if (hasOwnTransactions) return undefined;
       const key = request.method === "GET" ? undefined : request.get("Idempotency-Key");
       const content = [request.method, request.originalUrl, request.body];
-      return this.idempotency.runOnce(caller, { key, content }, runHandler);
+      return this.idempotency
+        .runOnce(caller, { key, content }, runHandler)
+        .catch(returnFailedAttempt);
     });
+    if (response instanceof FailedAttemptError) throw response;
     return hasOwnTransactions ? runHandler() : response;
   }
 

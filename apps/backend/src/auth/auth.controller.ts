@@ -2,20 +2,25 @@ import { Body, Controller, Get, HttpCode, Post } from "@nestjs/common";
 import { ApiOkResponse } from "@nestjs/swagger";
 import { AllowedDuringSetup, CurrentCaller, Public } from "../access/access.decorators.ts";
 import type { Caller } from "../access/caller.ts";
+import { CurrentSource, type RequestSource } from "../sessions/request-source.ts";
 import { AuthService } from "./auth.service.ts";
 import { LoginDto } from "./dto/login.dto.ts";
 import { NewSessionDto, SessionDto } from "./dto/session.dto.ts";
+import { SignInService } from "./sign-in.service.ts";
 
 @Controller("auth")
 export class AuthController {
-  constructor(private readonly auth: AuthService) {}
+  constructor(
+    private readonly auth: AuthService,
+    private readonly signInService: SignInService,
+  ) {}
 
   @Post("login")
   @Public()
   @HttpCode(200)
   @ApiOkResponse({ type: NewSessionDto })
-  signIn(@Body() body: LoginDto): Promise<NewSessionDto> {
-    return this.auth.signIn(body);
+  signIn(@Body() body: LoginDto, @CurrentSource() source: RequestSource): Promise<NewSessionDto> {
+    return this.signInService.signIn(body, source);
   }
 
   @Get("session")

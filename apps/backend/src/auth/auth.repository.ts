@@ -3,19 +3,27 @@ import type { Caller, Tenant } from "../access/caller.ts";
 import { preparedSql } from "../database/sql.ts";
 import type { SessionDto } from "./dto/session.dto.ts";
 
-type Credentials = { userId: string; passwordHash: string };
+export type Credentials = { userId: string; passwordHash: string; isKnownAddress: boolean };
 
 @Injectable()
 export class AuthRepository {
-  findCredentials(tenant: Tenant, account: string): Promise<Credentials | undefined> {
+  findCredentials(
+    tenant: Tenant,
+    account: string,
+    address: string,
+  ): Promise<Credentials | undefined> {
     return tenant.db.queryOptionalRow(preparedSql`
-      SELECT id AS user_id, password_hash FROM app_user WHERE account = ${account}`);
+      SELECT u.id AS user_id, u.password_hash,
+        EXISTS (SELECT FROM session s
+          WHERE s.user_id = u.id AND s.address <<= get_client_network(${address})
+            AND s.last_used_at >= get_session_cutoff(${tenant.now})) AS is_known_address
+      FROM app_user u WHERE u.account = ${account}`);
   }
 
-  async insertSession(caller: Caller, tokenHash: string): Promise<void> {
-    await caller.db.execute(preparedSql`
-      INSERT INTO session (user_id, token_hash, created_at, last_used_at)
-      VALUES (${caller.userId}, ${tokenHash}, ${caller.now}, ${caller.now})`);
+  /** The share lock makes a concurrent reset or deactivation wait, and then end the new session. */
+  lockUser(caller: Caller): Promise<{ passwordHash: string; active: boolean }> {
+    return caller.db.queryRow(preparedSql`
+      SELECT password_hash, active FROM app_user WHERE id = ${caller.userId} FOR SHARE`);
   }
 
   getSession(caller: Caller): Promise<SessionDto> {
@@ -28,11 +36,5 @@ export class AuthRepository {
           'weekStart', c.week_start, 'currency', c.currency) AS company
       FROM app_user u JOIN company c ON c.id = u.company_id
       WHERE u.id = ${caller.userId}`);
-  }
-
-  async endCurrentSession(caller: Caller): Promise<void> {
-    await caller.db.execute(preparedSql`
-      WITH cleared AS (UPDATE app_user SET push_token = NULL WHERE id = ${caller.userId})
-      UPDATE session SET ended_at = ${caller.now} WHERE id = ${caller.sessionId}`);
   }
 }

@@ -8,6 +8,7 @@ import {
 import type { ErrorBody, ErrorCode } from "@roundbook/domain/errors";
 import type { Response } from "express";
 import { translateDatabaseError } from "../database/database-errors.ts";
+import { REQUEST_ID_HEADER } from "../http/request-log.ts";
 import { ApiError } from "./api-error.ts";
 
 const HTTP_STATUSES: Record<ErrorCode, number> = {
@@ -54,9 +55,15 @@ export class ApiErrorFilter implements ExceptionFilter {
         : (translateDatabaseError(error) ??
           translateFrameworkError(error) ??
           new ApiError("internal"));
-    if (code === "internal") this.logger.error(error instanceof Error ? error.stack : error);
-
     const response = host.switchToHttp().getResponse<Response>();
+    if (code === "internal") {
+      this.logger.error({
+        msg: "Unhandled error",
+        requestId: response.get(REQUEST_ID_HEADER),
+        stack: error instanceof Error ? error.stack : String(error),
+      });
+    }
+
     if (response.headersSent) {
       // Aborting tells the client that a streamed body is incomplete.
       response.destroy();

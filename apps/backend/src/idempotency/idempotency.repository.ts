@@ -13,6 +13,11 @@ export class IdempotencyRepository {
     return rowCount === 1;
   }
 
+  async deleteRequest(caller: Caller, fingerprint: Buffer): Promise<void> {
+    await caller.db.execute(preparedSql`
+      DELETE FROM idempotent_request WHERE user_id = ${caller.userId} AND fingerprint = ${fingerprint}`);
+  }
+
   async saveResponse(
     caller: Caller,
     fingerprint: Buffer,

@@ -1,6 +1,7 @@
 import { createCipheriv, createDecipheriv, hash } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import type { Caller } from "../access/caller.ts";
+import { FailedAttemptError } from "../access/failed-attempt.ts";
 import { IdempotencyRepository } from "./idempotency.repository.ts";
 
 const CIPHER = "aes-128-ctr";
@@ -31,7 +32,12 @@ export class IdempotencyService {
       const json = createDecipheriv(CIPHER, cipherKey, iv).update(stored).toString();
       return (JSON.parse(json) as { result: Result }).result;
     }
-    const result = await write();
+    const result = await write().catch(async (error: unknown) => {
+      // Any other error removes the reservation by rolling the transaction back.
+      if (error instanceof FailedAttemptError)
+        await this.repository.deleteRequest(caller, fingerprint);
+      throw error;
+    });
     const encrypted = createCipheriv(CIPHER, cipherKey, iv).update(JSON.stringify({ result }));
     await this.repository.saveResponse(caller, fingerprint, encrypted);
     return result;

@@ -45,6 +45,17 @@ export class SessionsRepository {
     return rowCount > 0;
   }
 
+  async findPendingSecret(caller: Caller): Promise<string | null> {
+    const { secret } = await caller.db.queryRow<{ secret: string | null }>(sql`
+      SELECT pending_totp_secret AS secret FROM session WHERE id = ${caller.sessionId}`);
+    return secret;
+  }
+
+  async updatePendingSecret(caller: Caller, secret: string | null): Promise<void> {
+    await caller.db.execute(sql`
+      UPDATE session SET pending_totp_secret = ${secret} WHERE id = ${caller.sessionId}`);
+  }
+
   /** Returns the number ended. The user's one push token may belong to any of them, so it is cleared. */
   endSessions(tenant: Tenant, filter: SessionFilter): Promise<number> {
     return tenant.db.execute(sql`

@@ -33,6 +33,15 @@ export class SessionsService {
     if (!(await this.repository.hasLiveSession(caller, filter))) throw new ApiError("signed_out");
   }
 
+  findPendingSecret(caller: Caller): Promise<string | null> {
+    return this.repository.findPendingSecret(caller);
+  }
+
+  /** An unconfirmed authenticator secret belongs to one session, so no other can read or confirm it. */
+  setPendingSecret(caller: Caller, secret: string | null): Promise<void> {
+    return this.repository.updatePendingSecret(caller, secret);
+  }
+
   endSession(tenant: Tenant, userId: string, sessionId: string | null): Promise<number> {
     return this.repository.endSessions(tenant, { userId, onlyId: sessionId });
   }

@@ -3,6 +3,8 @@ import type { Actor, Tenant } from "../access/caller.ts";
 import { AuditService } from "../audit/audit.service.ts";
 import { InvalidFieldsError } from "../common/api-error.ts";
 import { SessionsService } from "../sessions/sessions.service.ts";
+import { ThrottleService } from "../throttle/throttle.service.ts";
+import { TwoStepService } from "../two-step/two-step.service.ts";
 import { type UserName, UsersRepository } from "./users.repository.ts";
 
 /** The changes that give or take away a user's ability to sign in. */
@@ -11,6 +13,8 @@ export class UserAccessService {
   constructor(
     private readonly repository: UsersRepository,
     private readonly sessions: SessionsService,
+    private readonly throttle: ThrottleService,
+    private readonly twoStep: TwoStepService,
     private readonly audit: AuditService,
   ) {}
 
@@ -33,10 +37,22 @@ export class UserAccessService {
     // The update waits for a sign-in in progress, so the next statement also ends that session.
     await this.repository.updateUser(actor, user.id, { passwordHash, mustChangePassword: isReset });
     await this.sessions.endOtherSessions(actor, user.id);
+    if (isReset) await this.throttle.clearUserFailures(actor, user.id);
     const description = isReset
       ? `Reset the password of ${user.displayName}`
       : "Changed their password";
     await this.audit.recordUserEntry(actor, user.id, description);
+  }
+
+  /** Also ends the user's sessions, since the usual reason is a lost phone. */
+  async resetTwoStep(actor: Actor, user: UserName): Promise<void> {
+    if (!(await this.twoStep.removeAuthenticator(actor, user.id))) return;
+    await this.sessions.endAllSessions(actor, user.id);
+    await this.audit.recordUserEntry(
+      actor,
+      user.id,
+      `Reset the two-step sign-in of ${user.displayName}`,
+    );
   }
 
   /** `field` is the request field to blame. */

@@ -4,6 +4,7 @@ import type { Actor, Caller, Tenant } from "../access/caller.ts";
 import { buildTeamCondition } from "../access/visibility.ts";
 import type { PageRequest } from "../common/paging.ts";
 import { buildAssignments, joinConditions, preparedSql, type Sql, sql } from "../database/sql.ts";
+import type { UserSecurityDto } from "./dto/user-security.dto.ts";
 import type { UserDto } from "./dto/user.dto.ts";
 
 export type NewUser = {
@@ -19,6 +20,8 @@ export type NewUser = {
 export type UserColumns = Partial<Omit<NewUser, "id"> & { active: boolean }>;
 
 export type UserName = { id: string; displayName: string };
+
+export type UserSummary = UserName & { role: Role; active: boolean };
 
 function buildUserSelect(caller: Caller): Sql {
   return sql`
@@ -40,9 +43,18 @@ export class UsersRepository {
     return caller.db.queryOptionalRow(preparedSql`${buildUserSelect(caller)} WHERE id = ${id}`);
   }
 
-  findByAccount(tenant: Tenant, account: string): Promise<(UserName & { role: Role }) | undefined> {
+  findByAccount(tenant: Tenant, account: string): Promise<UserSummary | undefined> {
     return tenant.db.queryOptionalRow(preparedSql`
-      SELECT id, display_name, role FROM app_user WHERE account = ${account}`);
+      SELECT id, display_name, role, active FROM app_user WHERE account = ${account}`);
+  }
+
+  getSecurity(tenant: Tenant, id: string): Promise<UserSecurityDto> {
+    return tenant.db.queryRow(preparedSql`
+      SELECT u.must_change_password, c.requires_two_step, a.user_id IS NOT NULL AS has_two_step,
+        coalesce(cardinality(a.recovery_code_hashes), 0) AS recovery_code_count
+      FROM app_user u JOIN company c ON c.id = u.company_id
+        LEFT JOIN authenticator a ON a.user_id = u.id
+      WHERE u.id = ${id}`);
   }
 
   findAuthor(tenant: Tenant, id: string): Promise<{ createdBy: string | null } | undefined> {

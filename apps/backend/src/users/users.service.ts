@@ -6,7 +6,12 @@ import type { PageQueryDto } from "../common/dto/page.dto.ts";
 import { IdType, StringType } from "../common/fields/index.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
 import type { UserDto, UserPageDto } from "./dto/user.dto.ts";
-import { type NewUser, type UserName, UsersRepository } from "./users.repository.ts";
+import {
+  type NewUser,
+  type UserName,
+  UsersRepository,
+  type UserSummary,
+} from "./users.repository.ts";
 
 export const ACCOUNT_IN_USE = { account: "This account is already in use" };
 
@@ -22,6 +27,10 @@ export class UsersService {
 
   async getUser(caller: Caller, id: string): Promise<UserDto> {
     return requireFound(await this.repository.findUser(caller, id));
+  }
+
+  findByAccount(tenant: Tenant, account: string): Promise<UserSummary | undefined> {
+    return this.repository.findByAccount(tenant, normalizeIdentifier(account));
   }
 
   /** Checks the users who are about to be given something. `field` is the request field to blame. */

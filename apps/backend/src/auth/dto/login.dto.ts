@@ -1,4 +1,5 @@
 import { LOGIN_RULES } from "@roundbook/domain/accounts";
+import { TWO_STEP_CODE_RULE } from "@roundbook/domain/users";
 import { Field, PasswordType, TextType } from "../../common/fields/index.ts";
 
 export class LoginDto {
@@ -10,4 +11,10 @@ export class LoginDto {
 
   @Field(PasswordType(LOGIN_RULES.password))
   password!: string;
+
+  @Field(TextType(TWO_STEP_CODE_RULE), {
+    optional: true,
+    description: "After two_step_code_required: an authenticator code or a recovery code",
+  })
+  code?: string;
 }
