@@ -4,12 +4,14 @@ import { View } from "react-native";
 import type { PagedQuery } from "@/lib/api/use-api-query";
 import { FAB_CLEARANCE } from "../controls/Fab";
 import { Card } from "../display/Card";
-import { QueryFallback } from "../states/QueryFallback";
+import { QueryFallback, type QueryState } from "../states/QueryFallback";
 import { useTheme } from "../theme/use-theme";
 import { useRefreshControl } from "./use-refresh-control";
 
 type PagedListProps<Item> = {
-  query: PagedQuery<unknown>;
+  /** A plain query stands for a list that is loaded whole. */
+  query: QueryState &
+    Partial<Pick<PagedQuery<unknown>, "hasNextPage" | "isFetchingNextPage" | "fetchNextPage">>;
   /** `query.data`, or that list with queued writes applied. */
   items: readonly Item[] | undefined;
   /** Rows are recycled, so a row must keep no state of its own. */
@@ -48,7 +50,7 @@ export function PagedList<Item extends { id: string }>({
         </View>
       )}
       onEndReached={() => {
-        if (hasNextPage && !query.isFetchingNextPage) void fetchNextPage();
+        if (hasNextPage && !query.isFetchingNextPage) void fetchNextPage?.();
       }}
       onEndReachedThreshold={2}
       // By default the list would hide a new first row above the viewport.
@@ -60,7 +62,9 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={items ? <Card>{emptyState}</Card> : <QueryFallback query={query} />}
       ListFooterComponent={
-        hasNextPage ? <QueryFallback query={{ error, isFetching, refetch: fetchNextPage }} /> : null
+        hasNextPage && fetchNextPage ? (
+          <QueryFallback query={{ error, isFetching, refetch: fetchNextPage }} />
+        ) : null
       }
     />
   );

@@ -22,7 +22,7 @@ export class ApiError extends Error {
   }
 
   get isSetupRequired(): boolean {
-    return this.details.code === "password_change_required";
+    return ["password_change_required", "two_step_setup_required"].includes(this.details.code);
   }
 }
 

@@ -23,6 +23,10 @@ export function openEmail(email: string): void {
   openUrl(`mailto:${address}`, "This device has no mail app");
 }
 
+export function openAuthenticator(otpauthUri: string): void {
+  openUrl(otpauthUri, "This device has no authenticator app");
+}
+
 export function openAddress(address: string): void {
   const query = encodeURIComponent(address.replace(/\s*\n\s*/g, ", "));
   const url = Platform.select({
