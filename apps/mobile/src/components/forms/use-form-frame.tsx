@@ -14,6 +14,7 @@ export type FormFrameProps<Values extends FieldValues> = PropsWithChildren<{
   title: string;
   subtitle?: string;
   submitLabel?: string;
+  cancelLabel?: string;
   /** For a write that cannot be queued. */
   needsConnection?: boolean;
   /** Makes half-written text survive the app being killed. Unique per record: `work-log:${eventId}`. */
@@ -31,7 +32,13 @@ type FormFrame = {
 
 /** What FormScreen and FormSheet share: the draft, the footer and the question before leaving. */
 export function useFormFrame<Values extends FieldValues>(
-  { form, submitLabel = "Save", needsConnection, draftKey }: FormFrameProps<Values>,
+  {
+    form,
+    submitLabel = "Save",
+    cancelLabel = "Cancel",
+    needsConnection,
+    draftKey,
+  }: FormFrameProps<Values>,
   handlers: { onCancel: () => unknown; onSaved: (values: Values) => unknown },
 ): FormFrame {
   const { tw, isWide } = useTheme();
@@ -65,7 +72,7 @@ export function useFormFrame<Values extends FieldValues>(
       <View style={tw`flex-1 gap-2`}>
         <FormError form={form} />
         <View style={tw`flex-row justify-end gap-2`}>
-          <Button variant="secondary" label="Cancel" onPress={handlers.onCancel} />
+          <Button variant="secondary" label={cancelLabel} onPress={handlers.onCancel} />
           <Button
             label={submitLabel}
             onPress={saveForm}

@@ -13,9 +13,13 @@ export function getFollowUpEventTitle(followUp: { nextStep: string | null }): st
     : characters.join("");
 }
 
-/** The same duration and the same time of day on this device, also across a clock change. */
-export function moveSpanToDate({ startAt, endAt }: TimeSpan, date: IsoDate): TimeSpan {
-  const start = parseISO(`${date}T${formatTime(startAt)}`);
-  const end = new Date(start.getTime() + Date.parse(endAt) - Date.parse(startAt));
-  return { startAt: start.toISOString(), endAt: end.toISOString() };
+/** The logged event's time of day on this device, also across a daylight-saving change. */
+export function getFollowUpStart(loggedEvent: TimeSpan, dueOn: IsoDate): string {
+  return parseISO(`${dueOn}T${formatTime(loggedEvent.startAt)}`).toISOString();
+}
+
+/** A span of the same duration that begins at `startAt`. */
+export function moveSpan(span: TimeSpan, startAt: string): TimeSpan {
+  const durationMs = Date.parse(span.endAt) - Date.parse(span.startAt);
+  return { startAt, endAt: new Date(Date.parse(startAt) + durationMs).toISOString() };
 }

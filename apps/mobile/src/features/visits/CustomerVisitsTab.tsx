@@ -1,11 +1,10 @@
 import MapPinIcon from "lucide-react-native/icons/map-pin";
 import { type ReactNode, useState } from "react";
-import { Button } from "@/components/controls/Button";
 import { Card } from "@/components/display/Card";
 import { Text } from "@/components/display/Text";
+import { ShowMoreButton } from "@/components/layout/ShowMoreButton";
 import { EmptyState } from "@/components/states/EmptyState";
 import { QueryFallback } from "@/components/states/QueryFallback";
-import { showErrorToast } from "@/components/overlays/feedback";
 import { useSession } from "@/lib/session/account-context";
 import { useVisitsQuery, type Visit } from "./visit-queries";
 import type { VisitedCustomer } from "./visit-writes";
@@ -45,16 +44,8 @@ export function CustomerVisitsTab({ customer }: { customer: VisitedCustomer }): 
             detail="Log a visit, or write the work log of an event with this customer."
           />
         )}
+        <ShowMoreButton query={query} />
       </Card>
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          label="Show older visits"
-          needsConnection
-          isBusy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage({ throwOnError: true }).catch(showErrorToast)}
-        />
-      )}
       {editedVisit && (
         <VisitFormSheet
           customer={customer}

@@ -1,0 +1,1 @@
+export { TeamLogsScreen as default } from "@/features/work-logs/TeamLogsScreen";
