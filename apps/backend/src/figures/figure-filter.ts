@@ -1,0 +1,46 @@
+import type { DateRange } from "@roundbook/domain/dates";
+import { getPeriodRange, validatePeriod } from "@roundbook/domain/figure-periods";
+import { hasRole } from "@roundbook/domain/roles";
+import type { Caller } from "../access/caller.ts";
+import { assertInTeam, buildTeamCondition } from "../access/visibility.ts";
+import { ApiError, InvalidFieldsError } from "../common/api-error.ts";
+import { rawSql, type Sql, sql } from "../database/sql.ts";
+import type { DashboardQueryDto } from "./dto/figure-query.dto.ts";
+
+/** Whose figures, for which days. Without `userId` they are those of the caller's whole team. */
+export type FigureFilter = { userId?: string; range: DateRange };
+
+function resolveRange(caller: Caller, { period, from, to }: DashboardQueryDto): DateRange {
+  if (!from && !to) return getPeriodRange(period ?? "month", caller.today);
+  if (period) throw new InvalidFieldsError({ period: "Give either a period or from and to" });
+  if (!from) throw new InvalidFieldsError({ from: "From is required" });
+  if (!to) throw new InvalidFieldsError({ to: "To is required" });
+  const message = validatePeriod({ from, to });
+  if (message) throw new InvalidFieldsError({ to: message });
+  return { from, to };
+}
+
+export function resolveFilter(
+  caller: Caller,
+  query: DashboardQueryDto & { userId?: string },
+): FigureFilter {
+  const isTeam = query.scope === "team";
+  if (isTeam && !hasRole(caller, "manager")) throw new ApiError("forbidden");
+  if (query.userId) assertInTeam(caller, query.userId);
+  return {
+    userId: query.userId ?? (isTeam ? undefined : caller.userId),
+    range: resolveRange(caller, query),
+  };
+}
+
+/** `column` names a person whose figures `filter` asks for. */
+export function buildPersonCondition(
+  caller: Caller,
+  { userId }: FigureFilter,
+  column: string,
+): Sql {
+  // IS TRUE makes the team one filter over an index range, not one scan of that range per member.
+  return userId
+    ? sql`${rawSql(column)} = ${userId}`
+    : sql`(${buildTeamCondition(caller, column)}) IS TRUE`;
+}
