@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "@/features/shell/MoreScreen";
+export { HomeScreen as default } from "@/features/home/HomeScreen";
