@@ -1,6 +1,10 @@
 import { parseSearchTerms } from "@roundbook/domain/search";
 import type { Caller } from "../access/caller.ts";
-import { buildCustomerEditability, buildCustomerVisibility } from "../access/visibility.ts";
+import {
+  buildCustomerEditability,
+  buildCustomerVisibility,
+  buildTeamCondition,
+} from "../access/visibility.ts";
 import { joinConditions, rawSql, type Sql, sql } from "../database/sql.ts";
 import type { CustomerFiltersDto } from "./dto/customer-filters.dto.ts";
 
@@ -32,6 +36,11 @@ export function buildCustomerColumns(caller: Caller, alias: string): Sql {
     (SELECT true FROM watch WHERE user_id = ${caller.userId} AND customer_id = ${c}.id) IS TRUE AS watched,
     (${buildCustomerEditability(caller, alias)}) IS TRUE AS can_edit,
     ${buildVisitDueDate(caller, alias)} AS visit_due_on`;
+}
+
+/** An invitation shares a customer as it is now, without its handover notes or former values. */
+export function buildChangeLogVisibility(caller: Caller, alias: string): Sql {
+  return sql`(${rawSql(alias)}.owner_id IS NULL OR ${buildTeamCondition(caller, `${alias}.owner_id`)})`;
 }
 
 export function buildWatchedIdsQuery(caller: Caller): Sql {
