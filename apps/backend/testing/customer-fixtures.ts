@@ -3,6 +3,7 @@ import type { CreateContactDto } from "../src/contacts/dto/save-contact.dto.ts";
 import type { CustomerDto } from "../src/customers/dto/customer.dto.ts";
 import type { CreateCustomerDto } from "../src/customers/dto/save-customer.dto.ts";
 import type { CreateGroupDto, GroupDto } from "../src/groups/dto/group.dto.ts";
+import type { PoolRulesDto } from "../src/pool-rules/dto/pool-rules.dto.ts";
 import type { ApiClient } from "./api-client.ts";
 
 export function createCustomer(
@@ -25,4 +26,12 @@ export function createGroup(
   overrides: Partial<CreateGroupDto> = {},
 ): Promise<GroupDto> {
   return manager.post("/groups", { name: "Trade", ...overrides });
+}
+
+export async function setPoolRules(
+  manager: ApiClient,
+  rules: Partial<PoolRulesDto>,
+): Promise<PoolRulesDto> {
+  const { updatedAt } = await manager.get("/pool-rules");
+  return manager.patch("/pool-rules", { updatedAt, ...rules });
 }
