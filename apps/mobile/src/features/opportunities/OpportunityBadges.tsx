@@ -1,9 +1,13 @@
-import type { OpportunityCardDto } from "@roundbook/backend/opportunities/dto/opportunity.dto";
+import type {
+  OpportunityCardDto,
+  OpportunityDto,
+} from "@roundbook/backend/opportunities/dto/opportunity.dto";
 import type { ReactNode } from "react";
 import { Badge } from "@/components/display/Badge";
 import { formatDate } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/numbers";
 import { useCompanyToday } from "@/lib/session/account-context";
+import { STAGE_TONES } from "../stages/stage-display";
 
 type OpportunityBadgesProps = { opportunity: OpportunityCardDto; hidesDate?: boolean };
 
@@ -23,4 +27,9 @@ export function OpportunityBadges({ opportunity, hidesDate }: OpportunityBadgesP
       {isPastClose && <Badge tone="danger" label="Overdue" />}
     </>
   );
+}
+
+export function StageBadge({ opportunity }: { opportunity: OpportunityDto }): ReactNode {
+  const { stageName, stagePercent, stageKind } = opportunity;
+  return <Badge label={`${stageName} · ${stagePercent}%`} tone={STAGE_TONES[stageKind]} />;
 }

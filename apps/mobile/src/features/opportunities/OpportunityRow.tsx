@@ -2,14 +2,12 @@ import type { OpportunityDto } from "@roundbook/backend/opportunities/dto/opport
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Badge } from "@/components/display/Badge";
 import { ListRow } from "@/components/display/ListRow";
 import { Text } from "@/components/display/Text";
 import { useTheme } from "@/components/theme/use-theme";
 import { formatMoney } from "@/lib/format/numbers";
 import { joinDetails } from "@/lib/format/text";
-import { STAGE_TONES } from "../stages/stage-display";
-import { OpportunityBadges } from "./OpportunityBadges";
+import { OpportunityBadges, StageBadge } from "./OpportunityBadges";
 
 type OpportunityRowProps = { opportunity: OpportunityDto; showsCustomer?: boolean };
 
@@ -29,9 +27,4 @@ export function OpportunityRow({ opportunity, showsCustomer }: OpportunityRowPro
       </View>
     </ListRow>
   );
-}
-
-export function StageBadge({ opportunity }: { opportunity: OpportunityDto }): ReactNode {
-  const { stageName, stagePercent, stageKind } = opportunity;
-  return <Badge label={`${stageName} · ${stagePercent}%`} tone={STAGE_TONES[stageKind]} />;
 }

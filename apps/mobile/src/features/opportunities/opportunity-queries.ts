@@ -1,13 +1,19 @@
+import type { MoveOpportunityDto } from "@roundbook/backend/opportunities/dto/move-opportunity.dto";
 import type { OpportunityDto } from "@roundbook/backend/opportunities/dto/opportunity.dto";
+import type {
+  CreateOpportunityDto,
+  UpdateOpportunityDto,
+} from "@roundbook/backend/opportunities/dto/save-opportunity.dto";
 import type { SetTickDto } from "@roundbook/backend/opportunities/dto/set-tick.dto";
 import type { StageMoveDto } from "@roundbook/backend/opportunities/dto/stage-move.dto";
 import type { OpportunityStatus } from "@roundbook/domain/opportunities";
 import { useMutation, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { showErrorToast } from "@/components/overlays/feedback";
 import { opportunitiesApi } from "@/lib/api/resources/opportunities";
-import type { ApiMutation } from "@/lib/api/use-api-mutation";
+import { type ApiMutation, useApiMutation } from "@/lib/api/use-api-mutation";
 import { type PagedQuery, useApiQuery, usePagedQuery } from "@/lib/api/use-api-query";
 import { useIsCustomerUnsent } from "../customers/customer-queries";
+import { useStagesMutation } from "../stages/stage-queries";
 
 export function useOpportunityQuery(id: string): UseQueryResult<OpportunityDto> {
   return useApiQuery({
@@ -44,6 +50,26 @@ export function useStageMovesQuery(id: string): PagedQuery<StageMoveDto> {
     queryKey: ["stage-moves", id],
     fetchPage: (cursor) => opportunitiesApi.listMoves(id, cursor),
   });
+}
+
+export function useCreateOpportunityMutation(): ApiMutation<OpportunityDto, CreateOpportunityDto> {
+  return useApiMutation(opportunitiesApi.createOpportunity);
+}
+
+export function useUpdateOpportunityMutation(
+  id: string,
+): ApiMutation<OpportunityDto, UpdateOpportunityDto> {
+  return useApiMutation((changes) => opportunitiesApi.updateOpportunity(id, changes));
+}
+
+export function useDeleteOpportunityMutation(id: string): ApiMutation<void> {
+  return useApiMutation(() => opportunitiesApi.deleteOpportunity(id));
+}
+
+export function useMoveOpportunityMutation(
+  id: string,
+): ApiMutation<OpportunityDto, MoveOpportunityDto> {
+  return useStagesMutation((move) => opportunitiesApi.moveOpportunity(id, move));
 }
 
 /** Stays pending until the opportunity is refetched, so a checkbox can show `variables` meanwhile. */

@@ -17,6 +17,11 @@ export function useStagesQuery(): UseQueryResult<StageDto[]> {
   return useApiQuery(STAGES_QUERY);
 }
 
+/** useStagesQuery for a form that must not be built on a cached definition alone. */
+export function useFreshStagesQuery(): UseQueryResult<StageDto[]> {
+  return useApiQuery({ ...STAGES_QUERY, refetchOnMount: "always" });
+}
+
 /** A write that changes the stages, or can be refused because they have changed. */
 export function useStagesMutation<Response, Input = void>(
   write: (input: Input) => Promise<Response>,
