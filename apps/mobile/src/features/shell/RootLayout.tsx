@@ -7,6 +7,7 @@ import { FeedbackHost } from "@/components/overlays/FeedbackHost";
 import { FONT_FILES } from "@/components/theme/fonts";
 import { ThemeProvider } from "@/components/theme/ThemeProvider";
 import { restoreSession, sessionStore } from "@/lib/session/session-store";
+import { findSetupStep } from "@/lib/session/setup-steps";
 import { useStore } from "@/lib/use-store";
 
 void SplashScreen.preventAutoHideAsync();
@@ -24,12 +25,16 @@ export function RootLayout(): ReactNode {
   }, [isReady]);
   if (!isReady) return null;
 
+  const isInSetup = account !== undefined && findSetupStep(account.session) !== undefined;
   return (
     <ThemeProvider>
       <StatusBar style="auto" />
       <Stack screenOptions={{ headerShown: false, animation: "fade", title: "Roundbook" }}>
-        <Stack.Protected guard={account !== undefined}>
+        <Stack.Protected guard={account !== undefined && !isInSetup}>
           <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={isInSetup}>
+          <Stack.Screen name="finish-sign-in" />
         </Stack.Protected>
         <Stack.Protected guard={account === undefined}>
           <Stack.Screen name="sign-in" />

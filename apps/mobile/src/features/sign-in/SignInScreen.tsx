@@ -7,7 +7,7 @@ import { FormError } from "@/components/forms/FormError";
 import { PasswordField } from "@/components/forms/PasswordField";
 import { TextField } from "@/components/forms/TextField";
 import { useAppForm } from "@/components/forms/use-app-form";
-import { ApiError } from "@/lib/api/api-error";
+import { ApiError, hasErrorCode } from "@/lib/api/api-error";
 import {
   readRememberedLogin,
   type RememberedLogin,
@@ -16,6 +16,7 @@ import {
 } from "@/lib/session/session-store";
 import { useStore } from "@/lib/use-store";
 import { SignInFrame } from "./SignInFrame";
+import { TwoStepCodeForm } from "./TwoStepCodeForm";
 
 const IDENTIFIER_INPUT = {
   autoCapitalize: "none",
@@ -25,10 +26,11 @@ const IDENTIFIER_INPUT = {
   submitBehavior: "submit",
 } as const;
 
-async function submitLogin(login: LoginDto): Promise<void> {
+async function submitLogin(login: LoginDto, onCodeRequired: () => void): Promise<void> {
   try {
     await signIn(login);
   } catch (error) {
+    if (hasErrorCode(error, "two_step_code_required")) return onCodeRequired();
     if (!(error instanceof ApiError) || error.details.code !== "company_not_found") throw error;
     throw new ApiError({ ...error.details, fields: { companyCode: error.message } });
   }
@@ -37,11 +39,19 @@ async function submitLogin(login: LoginDto): Promise<void> {
 export function SignInScreen(): ReactNode {
   const { signOutReason } = useStore(sessionStore);
   const [rememberedLogin, setRememberedLogin] = useState<RememberedLogin>();
+  const [isCodeRequired, setIsCodeRequired] = useState(false);
   const form = useAppForm<LoginDto>({
     values: { companyCode: "", account: "", password: "", ...rememberedLogin },
-    onSubmit: submitLogin,
+    onSubmit: (login) => submitLogin(login, () => setIsCodeRequired(true)),
   });
   useEffect(() => void readRememberedLogin().then(setRememberedLogin), []);
+
+  const cancelCodeStep = (): void => {
+    form.fields.setValue("password", "");
+    setIsCodeRequired(false);
+  };
+  if (isCodeRequired)
+    return <TwoStepCodeForm login={form.fields.getValues()} onCancel={cancelCodeStep} />;
 
   return (
     <SignInFrame title="Roundbook" subtitle="Sign in with your company account">

@@ -8,6 +8,7 @@ import { JsonStorage } from "../offline/json-storage";
 import { deleteToken, readToken, saveToken } from "../platform/token-storage";
 import { Store } from "../store";
 import { type Account, openAccount } from "./account";
+import { findSetupStep, type SetupStep } from "./setup-steps";
 
 export type SessionState = {
   isRestored: boolean;
@@ -32,8 +33,11 @@ function findAccount(token: string): Account | undefined {
 async function startSession(token: string, session: SessionDto): Promise<void> {
   const onAccessError = (error: ApiError): void => {
     // A late answer to an earlier user's request must not end the current session.
-    if (!findAccount(token)) return;
-    void (error.isSetupRequired ? refreshSession() : endSession(error.message));
+    const currentAccount = findAccount(token);
+    if (!currentAccount) return;
+    if (!error.isSetupRequired) void endSession(error.message);
+    // A refresh during a step could close it while its recovery codes are still on screen.
+    else if (!findSetupStep(currentAccount.session)) void refreshSession();
   };
   const account = await openAccount(session, { token, onAccessError });
   setCredentials(account.credentials);
@@ -45,24 +49,50 @@ async function endSession(signOutReason?: string): Promise<void> {
   const { account } = sessionStore.getValue();
   setCredentials(undefined);
   sessionStore.setValue({ isRestored: true, signOutReason });
-  await Promise.all([account?.close(), deleteToken(), sessionStorage.removeAllValues()]);
+  if (account) await Promise.all([account.close(), deleteStoredSession(account.credentials.token)]);
+}
+
+async function deleteStoredSession(token: string): Promise<void> {
+  // Another browser tab may have stored a newer session meanwhile.
+  if ((await readToken()) !== token) return;
+  await Promise.all([deleteToken(), sessionStorage.removeAllValues()]);
+}
+
+async function updateSession(account: Account, session: SessionDto): Promise<void> {
+  sessionStore.setValue({ isRestored: true, account: { ...account, session } });
+  // A new role or time zone changes every list, and a finished step unblocks the queue.
+  void account.queryClient.invalidateQueries();
+  void account.outbox.flushItems();
+  await sessionStorage.saveValue(STORAGE_KEY, session);
 }
 
 /** Opens the stored session without waiting for the server, so the app starts with no signal. */
 export async function restoreSession(): Promise<void> {
-  const [token, session] = await Promise.all([readToken(), sessionStorage.readValue(STORAGE_KEY)]);
+  const [token, session] = await Promise.all([
+    // A keychain entry that cannot be read leads to Sign-in, not to an endless splash screen.
+    readToken().catch(() => null),
+    sessionStorage.readValue(STORAGE_KEY),
+  ]);
   if (token && session) await startSession(token, session);
   else sessionStore.setValue({ isRestored: true });
 }
 
 /** Picks up a changed role, name or company setting. Does nothing while the server is unreachable. */
 export async function refreshSession(): Promise<void> {
-  const token = sessionStore.getValue().account?.credentials.token ?? "";
+  const token = sessionStore.getValue().account?.credentials.token;
+  if (!token) return;
   const session = await authApi.getSession().catch(() => undefined);
   const account = findAccount(token);
   if (!session || !account || JSON.stringify(session) === JSON.stringify(account.session)) return;
-  sessionStore.setValue({ isRestored: true, account: { ...account, session } });
-  await sessionStorage.saveValue(STORAGE_KEY, session);
+  await updateSession(account, session);
+}
+
+/** Call once the server has accepted the step. */
+export async function finishSetupStep(step: SetupStep): Promise<void> {
+  const { account } = sessionStore.getValue();
+  if (!account) return;
+  const { session } = account;
+  await updateSession(account, { ...session, user: { ...session.user, [step]: false } });
 }
 
 export async function signIn(login: LoginDto): Promise<void> {
@@ -77,9 +107,9 @@ export async function signIn(login: LoginDto): Promise<void> {
 }
 
 export async function signOut(): Promise<void> {
-  // Without signal the server cannot be told; the token is deleted here and expires there.
-  const serverSignOut = authApi.signOut().catch(() => undefined);
-  await Promise.all([serverSignOut, endSession()]);
+  // Not awaited: if the server never gets it, the token is still deleted here and expires there.
+  authApi.signOut().catch(() => undefined);
+  await endSession();
 }
 
 export function readRememberedLogin(): Promise<RememberedLogin | undefined> {
