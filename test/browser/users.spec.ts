@@ -115,3 +115,10 @@ test("an administrator resets two-step sign-in", async (t) => {
   await waitForText(page, "Off");
   assert.equal((await sendLogin(owner)).status, 200);
 });
+
+test("a manager who opens an administrator's address is told that it is not theirs", async (t) => {
+  const { manager } = await server.createCompany();
+  const page = await openPage(t, manager, "/settings/users/new");
+  await waitForText(page, "This screen needs the Administrator role");
+  assert.equal(await findButton(page, "Save").count(), 0);
+});

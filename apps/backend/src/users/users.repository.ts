@@ -114,9 +114,11 @@ export class UsersRepository {
     await tenant.db.execute(sql`UPDATE app_user SET ${assignments} WHERE id = ${id}`);
   }
 
+  /** Also takes the token from a user who signed out of the same device while offline. */
   async updatePushToken(tenant: Tenant, id: string, pushToken: string | null): Promise<void> {
     await tenant.db.execute(preparedSql`
-      UPDATE app_user SET push_token = ${pushToken}
-      WHERE id = ${id} AND push_token IS DISTINCT FROM ${pushToken}`);
+      UPDATE app_user SET push_token = CASE WHEN id = ${id} THEN ${pushToken} END
+      WHERE CASE WHEN id = ${id} THEN push_token IS DISTINCT FROM ${pushToken}
+        ELSE push_token = ${pushToken} END`);
   }
 }

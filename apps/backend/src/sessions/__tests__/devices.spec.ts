@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { getAccessCode, sendLogin, signInAgain } from "../../../testing/account-fixtures.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
+import { DatabaseService } from "../../database/database.service.ts";
+import { UsersService } from "../../users/users.service.ts";
 
 const server = await startTestServer();
 
@@ -73,6 +75,17 @@ test("signing out a device clears the push token", async () => {
     userIds,
   );
   assert.deepEqual(rows, [{ push_token: null }]);
+});
+
+test("a push token belongs only to the last user who registered it", async () => {
+  const company = await server.createCompany();
+  for (const { token } of [company.owner, company.guest]) {
+    await server.app
+      .get(DatabaseService)
+      .runAsSession(token, (caller) => server.app.get(UsersService).setPushToken(caller, "token"));
+  }
+  const rows = await server.query(company, "SELECT id FROM app_user WHERE push_token IS NOT NULL");
+  assert.deepEqual(rows, [{ id: company.guest.id }]);
 });
 
 test("a forwarded address is ignored without a trusted proxy", async () => {

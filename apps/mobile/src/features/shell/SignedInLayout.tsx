@@ -7,6 +7,7 @@ import { useLiveUpdates } from "@/lib/realtime/use-live-updates";
 import { AccountContext } from "@/lib/session/account-context";
 import { sessionStore } from "@/lib/session/session-store";
 import { useStore } from "@/lib/use-store";
+import { RoleGate } from "../settings/RoleGate";
 import { Sidebar } from "./Sidebar";
 
 function AppShell(): ReactNode {
@@ -16,7 +17,12 @@ function AppShell(): ReactNode {
     <View style={tw`flex-1 flex-row bg-page`}>
       {isWide && <Sidebar />}
       <View role="main" style={tw`flex-1`}>
-        <Stack screenOptions={{ headerShown: false, title: "Roundbook" }} />
+        <Stack
+          screenOptions={{ headerShown: false, title: "Roundbook" }}
+          screenLayout={({ route, children }) => (
+            <RoleGate routeName={route.name}>{children}</RoleGate>
+          )}
+        />
       </View>
     </View>
   );
