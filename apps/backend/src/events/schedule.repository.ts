@@ -7,7 +7,13 @@ import {
   buildOpportunityVisibility,
 } from "../access/visibility.ts";
 import type { PageRequest } from "../common/paging.ts";
-import { joinConditions, preparedSql, type Sql, sql } from "../database/sql.ts";
+import {
+  formatJsonTimestamp,
+  joinConditions,
+  preparedSql,
+  type Sql,
+  sql,
+} from "../database/sql.ts";
 import type { EventDto } from "./dto/event.dto.ts";
 
 export type ScheduleFilter = {
@@ -33,7 +39,7 @@ function buildEventSelect(caller: Caller, source: Sql): Sql {
         WHERE event_id = e.id AND author_id = ${caller.userId} AND deleted_at IS NULL) AS work_log_id,
       (SELECT json_agg(json_build_object(
           'userId', a.user_id, 'displayName', u.display_name, 'status', a.status,
-          'respondedAt', to_char(a.responded_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+          'respondedAt', ${formatJsonTimestamp("a.responded_at")}
         ) ORDER BY a.user_id <> e.organizer_id, u.display_name, a.user_id)
         FROM attendee a, LATERAL (SELECT display_name FROM app_user WHERE id = a.user_id LIMIT 1) u
         WHERE a.event_id = e.id) AS attendees
