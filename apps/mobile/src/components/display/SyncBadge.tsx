@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import type { SyncStatus } from "@/lib/offline/pending-records";
 import { Badge } from "./Badge";
 
+export const SYNC_BADGES = {
+  waiting: { label: "Waiting to send", tone: "warning" },
+  refused: { label: "Not sent", tone: "danger" },
+} as const;
+
 /** Marks a record with a queued write. Renders nothing once the server has it. */
 export function SyncBadge({ status }: { status: SyncStatus | undefined }): ReactNode {
-  if (!status) return null;
-  return status === "waiting" ? (
-    <Badge label="Waiting to send" tone="warning" />
-  ) : (
-    <Badge label="Not sent" tone="danger" />
-  );
+  return status && <Badge {...SYNC_BADGES[status]} />;
 }

@@ -4,7 +4,9 @@ import type { Tone } from "@/components/display/tones";
 import { formatCount } from "@/lib/format/numbers";
 import { joinDetails } from "@/lib/format/text";
 
-export const STATUS_BADGES: Record<AttendeeStatus, { label: string; tone: Tone }> = {
+export type StatusBadge = { label: string; tone: Tone };
+
+export const STATUS_BADGES: Record<AttendeeStatus, StatusBadge> = {
   invited: { label: "Invited", tone: "warning" },
   accepted: { label: "Accepted", tone: "info" },
   declined: { label: "Declined", tone: "danger" },

@@ -26,7 +26,9 @@ function buildBody({ customerName, opportunityTitle, ...values }: Partial<EventV
 }
 
 function buildPreviewFields({ inviteeIds, updatedAt, ...values }: Partial<EventValues>): object {
-  return replaceEmptyWithNull(values);
+  return replaceEmptyWithNull(
+    values.opportunityId === "" ? { ...values, opportunityTitle: "" } : values,
+  );
 }
 
 function buildInvitees(

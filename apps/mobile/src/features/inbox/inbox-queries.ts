@@ -1,5 +1,6 @@
 import type { NoticeDto } from "@roundbook/backend/notices/dto/notice.dto";
 import { noticesApi } from "@/lib/api/resources/notices";
+import { type ApiMutation, useApiMutation } from "@/lib/api/use-api-mutation";
 import { type PagedQuery, usePagedQuery } from "@/lib/api/use-api-query";
 import { useInvitationsQuery } from "../events/event-queries";
 
@@ -15,4 +16,11 @@ export function useInboxCount(): number {
     ...invitations.map(({ id }) => id),
     ...notices.map(({ id, eventId }) => eventId ?? id),
   ]).size;
+}
+
+/** Dismisses one notice, or all of them when given no id. */
+export function useDismissNoticesMutation(): ApiMutation<void, string | undefined> {
+  return useApiMutation((id) =>
+    id ? noticesApi.dismissNotice(id) : noticesApi.dismissAllNotices(),
+  );
 }

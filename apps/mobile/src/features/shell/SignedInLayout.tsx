@@ -8,11 +8,13 @@ import { AccountContext } from "@/lib/session/account-context";
 import { sessionStore } from "@/lib/session/session-store";
 import { useStore } from "@/lib/use-store";
 import { RoleGate } from "../settings/RoleGate";
+import { usePushChannel } from "../push/use-push-channel";
 import { Sidebar } from "./Sidebar";
 
 function AppShell(): ReactNode {
   const { tw, isWide } = useTheme();
   useLiveUpdates();
+  usePushChannel();
   return (
     <View style={tw`flex-1 flex-row bg-page`}>
       {isWide && <Sidebar />}

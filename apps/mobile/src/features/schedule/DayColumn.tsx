@@ -1,0 +1,83 @@
+import type { IsoDate } from "@roundbook/domain/dates";
+import { parseISO } from "date-fns/parseISO";
+import { setHours } from "date-fns/setHours";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { useTheme } from "@/components/theme/use-theme";
+import { toLocalDate } from "@/lib/format/dates";
+import type { PendingEvent } from "../events/event-queries";
+import { type EventPlacement, getClockMinute } from "./day-layout";
+import { EventBlock } from "./EventBlock";
+
+export const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+
+const BLOCK_GAP = 2;
+
+type DayColumnProps = {
+  day: IsoDate;
+  placements: EventPlacement<PendingEvent>[];
+  personId: string;
+  now: Date;
+  hourHeight: number;
+  isNarrow: boolean;
+};
+
+export function DayColumn({
+  day,
+  placements,
+  personId,
+  now,
+  hourHeight,
+  isNarrow,
+}: DayColumnProps): ReactNode {
+  const { tw, isWide } = useTheme();
+  const getOffset = (minute: number): number => (minute * hourHeight) / 60;
+  const planEvent = (hour: number): void =>
+    router.push(`/events/new?startAt=${setHours(parseISO(day), hour).toISOString()}`);
+
+  return (
+    <View style={tw.style("flex-1", isNarrow && "border-l border-line")}>
+      {/* A pointer shortcut. Keyboards and screen readers use "New event" and skip these slots. */}
+      {HOURS.map((hour) => (
+        <Pressable
+          key={hour}
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => planEvent(hour)}
+          style={({ pressed }) => [
+            tw.style("border-t border-line", pressed && "bg-accent-fill"),
+            { height: hourHeight },
+          ]}
+        />
+      ))}
+      {day === toLocalDate(now) && (
+        <View
+          style={[
+            tw`absolute inset-x-0 h-0.5 bg-accent-mark`,
+            { top: getOffset(getClockMinute(now)), pointerEvents: "none" },
+          ]}
+        />
+      )}
+      {placements.map(({ event, startMinute, endMinute, columnIndex, columnCount }) => (
+        <View
+          key={event.id}
+          style={{
+            position: "absolute",
+            top: getOffset(startMinute) + BLOCK_GAP,
+            left: `${(columnIndex * 100) / columnCount}%`,
+            width: `${100 / columnCount}%`,
+            paddingHorizontal: BLOCK_GAP,
+          }}
+        >
+          <EventBlock
+            event={event}
+            personId={personId}
+            height={getOffset(endMinute - startMinute) - BLOCK_GAP}
+            isNarrow={isNarrow || columnCount > (isWide ? 2 : 1)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
