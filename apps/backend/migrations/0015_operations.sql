@@ -23,7 +23,7 @@ BEGIN
   IF TG_TABLE_NAME = 'company' THEN
     PERFORM pg_notify('access_changed', NEW.id::text);
   ELSE
-    PERFORM pg_notify('access_changed', NEW.company_id::text);
+    PERFORM pg_notify('access_changed', coalesce(NEW.company_id, OLD.company_id)::text);
   END IF;
   RETURN NULL;
 END $$;
@@ -31,7 +31,9 @@ END $$;
 CREATE TRIGGER notify_access_changed AFTER UPDATE ON company
   FOR EACH ROW EXECUTE FUNCTION notify_access_changed();
 CREATE TRIGGER notify_access_changed
-  AFTER INSERT OR UPDATE OF active, role, manager_id, must_change_password ON app_user
+  AFTER INSERT OR UPDATE OF active, role, manager_id, display_name, must_change_password ON app_user
   FOR EACH ROW EXECUTE FUNCTION notify_access_changed();
 CREATE TRIGGER notify_access_changed AFTER UPDATE OF ended_at ON session
+  FOR EACH ROW EXECUTE FUNCTION notify_access_changed();
+CREATE TRIGGER notify_access_changed AFTER DELETE ON authenticator
   FOR EACH ROW EXECUTE FUNCTION notify_access_changed();

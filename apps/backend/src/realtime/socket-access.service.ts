@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { Injectable, Logger } from "@nestjs/common";
 import type { DefaultEventsMap as Events, Socket } from "socket.io";
 import type { Identity } from "../access/caller.ts";
+import { assertSetupComplete } from "../access/setup-steps.ts";
 import { ApiError } from "../common/api-error.ts";
 import { DatabaseService } from "../database/database.service.ts";
 import { getMemberRooms } from "./rooms.ts";
@@ -9,12 +10,22 @@ import { SocketAccessRepository } from "./socket-access.repository.ts";
 
 const RETRY_DELAY_MS = 1000;
 
-export type UserSocket = Socket<
-  Events,
-  Events,
-  Events,
-  Pick<Identity, "companyId" | "sessionId" | "role">
->;
+type SocketData = Pick<Identity, "companyId" | "sessionId"> & { profile: string };
+
+export type UserSocket = Socket<Events, Events, Events, SocketData>;
+
+/** The values that the app keeps in its session, and must refetch when one of them changes. */
+function serializeProfile(identity: Identity): string {
+  const { role, displayName, mustChangePassword, mustSetUpTwoStep, timeZone, weekStart } = identity;
+  return JSON.stringify([
+    role,
+    displayName,
+    mustChangePassword,
+    mustSetUpTwoStep,
+    timeZone,
+    weekStart,
+  ]);
+}
 
 /** Decides who may hold a socket and which rooms it is in, at the handshake and afterwards. */
 @Injectable()
@@ -32,8 +43,12 @@ export class SocketAccessService {
     const token: unknown = socket.handshake.auth.token;
     if (typeof token !== "string") throw new ApiError("session_expired");
     await this.database.runAsSession(token, async (caller) => {
-      if (caller.mustChangePassword) throw new ApiError("password_change_required");
-      socket.data = { companyId: caller.companyId, sessionId: caller.sessionId, role: caller.role };
+      assertSetupComplete(caller);
+      socket.data = {
+        companyId: caller.companyId,
+        sessionId: caller.sessionId,
+        profile: serializeProfile(caller),
+      };
       await socket.join(getMemberRooms(caller));
     });
   }
@@ -74,7 +89,7 @@ export class SocketAccessService {
 
     for (const socket of sockets.filter(({ connected }) => connected)) {
       const identity = identitiesBySessionId.get(socket.data.sessionId);
-      if (identity && !identity.mustChangePassword && identity.role === socket.data.role) {
+      if (identity && serializeProfile(identity) === socket.data.profile) {
         await this.replaceRooms(socket, getMemberRooms(identity));
       } else {
         // The app then refetches its session, and reconnects if it is still signed in.

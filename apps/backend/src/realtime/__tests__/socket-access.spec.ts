@@ -42,6 +42,8 @@ for (const [change, statement] of Object.entries({
   deactivation: "UPDATE app_user SET active = false WHERE role = 'sales'",
   "a new role": "UPDATE app_user SET role = 'manager' WHERE role = 'sales'",
   "a required password change": "UPDATE app_user SET must_change_password = true",
+  "requiring two-step sign-in": "UPDATE company SET requires_two_step = true",
+  "a new company time zone": "UPDATE company SET time_zone = 'Asia/Tokyo'",
   "a lapsed subscription": "UPDATE company SET subscription_status = 'expired'",
 })) {
   test(`${change} closes an open socket`, { timeout: 30_000 }, async (context) => {
