@@ -8,4 +8,5 @@ CREATE TABLE idempotent_request (
   encrypted_response bytea,
   PRIMARY KEY (company_id, user_id, fingerprint)
 );
+CREATE INDEX ON idempotent_request (company_id, created_at);
 CALL protect_tenant_table('idempotent_request');

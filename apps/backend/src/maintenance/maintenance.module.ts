@@ -1,9 +1,11 @@
 import { Module } from "@nestjs/common";
+import { CleanupRepository } from "./cleanup.repository.ts";
+import { CleanupService } from "./cleanup.service.ts";
 import { ScheduledJobsRepository } from "./scheduled-jobs.repository.ts";
 import { ScheduledJobsService } from "./scheduled-jobs.service.ts";
 
 @Module({
-  providers: [ScheduledJobsService, ScheduledJobsRepository],
+  providers: [CleanupService, CleanupRepository, ScheduledJobsService, ScheduledJobsRepository],
   exports: [ScheduledJobsService],
 })
 export class MaintenanceModule {}
