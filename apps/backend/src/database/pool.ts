@@ -39,10 +39,12 @@ export async function configureConnection(client: ClientBase): Promise<void> {
   await client.query(CONNECTION_SETUP);
   const { rows } = await client.query<{ table_name: string }>(`
     SELECT polrelid::regclass::text AS table_name FROM pg_policy
-    WHERE polname = 'tenant' AND NOT row_security_active(polrelid) LIMIT 1`);
+    WHERE polname = 'tenant'
+      AND (NOT row_security_active(polrelid) OR pg_has_role('roundbook_system', 'USAGE'))
+    LIMIT 1`);
   if (rows[0]) {
     throw new Error(
-      `Row-level security is not active on table ${rows[0].table_name}: enable it, and give roundbook_app neither SUPERUSER nor BYPASSRLS`,
+      `Row-level security is not active on table ${rows[0].table_name}: enable it, and revoke SUPERUSER, BYPASSRLS and roundbook_system from roundbook_app`,
     );
   }
 }
