@@ -1,6 +1,8 @@
 import type { CustomerFieldName } from "@roundbook/domain/customers";
 import type { CustomerDto } from "./dto/customer.dto.ts";
 
+type TrackedFields = Pick<CustomerDto, Exclude<CustomerFieldName, "group"> | "groupName">;
+
 export type FieldChange = {
   field: CustomerFieldName;
   oldValue: string | null;
@@ -8,7 +10,7 @@ export type FieldChange = {
 };
 
 /** The values as people read them, so that history outlives a renamed or removed group. */
-function getDisplayValues(customer: CustomerDto): Record<CustomerFieldName, string | null> {
+function getDisplayValues(customer: TrackedFields): Record<CustomerFieldName, string | null> {
   return {
     name: customer.name,
     group: customer.groupName,
@@ -20,7 +22,7 @@ function getDisplayValues(customer: CustomerDto): Record<CustomerFieldName, stri
   };
 }
 
-export function listFieldChanges(before: CustomerDto, after: CustomerDto): FieldChange[] {
+export function listFieldChanges(before: TrackedFields, after: TrackedFields): FieldChange[] {
   const oldValues = getDisplayValues(before);
   const newValues = getDisplayValues(after);
   return (Object.keys(oldValues) as CustomerFieldName[])
