@@ -1,12 +1,15 @@
 import type { CustomerListQueryDto } from "@roundbook/backend/customers/dto/customer-filters.dto";
 import type { CustomerDto } from "@roundbook/backend/customers/dto/customer.dto";
+import type { UpdateCustomerDto } from "@roundbook/backend/customers/dto/save-customer.dto";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { customersApi } from "@/lib/api/resources/customers";
+import { type ApiMutation, useApiMutation } from "@/lib/api/use-api-mutation";
 import { type PagedQuery, useApiQuery, usePagedQuery } from "@/lib/api/use-api-query";
 import type { WithSyncStatus } from "@/lib/offline/pending-records";
 import { usePendingList, usePendingRecord, useUnsentItems } from "@/lib/offline/use-outbox";
 import { useCompanyToday } from "@/lib/session/account-context";
+import { useQueuedStars } from "../watch/use-queued-stars";
 import { matchesFilters } from "./customer-filters";
 
 export type Customer = WithSyncStatus<CustomerDto>;
@@ -44,14 +47,19 @@ export function useCustomersQuery(listQuery: CustomerListQueryDto): {
     fetchPage: (cursor) => customersApi.listCustomers({ ...listQuery, cursor }),
     keepsPreviousData: true,
   });
+  const starredCustomers = useQueuedStars(query.data).filter(
+    (customer) => listQuery.watched && matchesFilters(customer, listQuery, today),
+  );
   // Offline, the previous filter's rows would stay on screen as if they were the result.
-  const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const fetched = query.isPlaceholderData && query.isPaused ? undefined : query.data;
   const customers = usePendingList(
     "customer",
-    { data, dataUpdatedAt: query.dataUpdatedAt },
-    (customer) =>
-      // A placeholder has no fetch time, so every write already sent would count as pending.
-      !(query.isPlaceholderData && data) && matchesFilters(customer, listQuery, today),
+    // Without a fetch time, every write that was already sent would count as pending.
+    {
+      data: fetched && [...starredCustomers, ...fetched],
+      dataUpdatedAt: query.dataUpdatedAt || Date.now(),
+    },
+    (customer) => matchesFilters(customer, listQuery, today),
   );
   return { query, customers };
 }
@@ -64,4 +72,12 @@ export function useTags(): string[] {
     staleTime: 60_000,
   });
   return data.map(({ name }) => name);
+}
+
+export function useUpdateCustomerMutation(id: string): ApiMutation<CustomerDto, UpdateCustomerDto> {
+  return useApiMutation((body) => customersApi.updateCustomer(id, body));
+}
+
+export function useDeleteCustomerMutation(): ApiMutation<void, string> {
+  return useApiMutation(customersApi.deleteCustomer);
 }

@@ -1,0 +1,1 @@
+export { PoolRulesScreen as default } from "@/features/pool-rules/PoolRulesScreen";

@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+import BuildingIcon from "lucide-react-native/icons/building-complex";
+import SearchXIcon from "lucide-react-native/icons/search-x";
+import type { ReactNode } from "react";
+import { useHasMultipleColumns } from "@/components/layout/Grid";
+import { PagedList } from "@/components/layout/PagedList";
+import { Screen } from "@/components/layout/Screen";
+import { EmptyState } from "@/components/states/EmptyState";
+import { type Customer, useCustomersQuery } from "./customer-queries";
+import { CustomerFilterChips } from "./CustomerFilterChips";
+import { CustomerListActions } from "./CustomerListActions";
+import { CustomerRow } from "./CustomerRow";
+import { CustomerSearchBox } from "./CustomerSearchBox";
+import { CustomerTableHead, CustomerTableRow } from "./CustomerTable";
+import { useListParams } from "./use-list-params";
+
+function openCustomerForm(): void {
+  router.push("/customers/new");
+}
+
+export function CustomersScreen(): ReactNode {
+  const isTable = useHasMultipleColumns();
+  const { filters, sort, clearFilters } = useListParams();
+  const { query, customers } = useCustomersQuery({ ...filters, sort });
+  const Row = isTable ? CustomerTableRow : CustomerRow;
+
+  const renderRow = (customer: Customer, index: number): ReactNode => (
+    <>
+      {isTable && index === 0 && <CustomerTableHead />}
+      <Row customer={customer} onPress={() => router.push(`/customers/${customer.id}`)} />
+    </>
+  );
+  const emptyState = Object.values(filters).some(Boolean) ? (
+    <EmptyState
+      icon={SearchXIcon}
+      message="No matches"
+      action={{ label: "Clear search and filters", onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon={BuildingIcon}
+      message="No customers yet. Add your first customer."
+      action={{ label: "Add customer", onPress: openCustomerForm }}
+    />
+  );
+  // The previous filter's empty result says nothing about the list that is loading.
+  const isEmptyPlaceholder = query.isPlaceholderData && customers?.length === 0;
+
+  return (
+    <Screen
+      title="Customers"
+      layout="fixed"
+      actions={<CustomerListActions />}
+      createAction={{ label: "New customer", onPress: openCustomerForm }}
+    >
+      <CustomerSearchBox />
+      <CustomerFilterChips />
+      <PagedList
+        // A new filter starts at the top.
+        key={JSON.stringify([filters, sort])}
+        query={query}
+        items={isEmptyPlaceholder ? undefined : customers}
+        renderRow={renderRow}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}
