@@ -14,8 +14,8 @@ export type NextStep = {
   workLogId: string;
   dueOn: IsoDate;
   customerId: string | null;
-  /** A handover at or after this time was unknown to the author. Null: any handover may be. */
-  knownUntil: string | null;
+  isCustomerVisible: boolean;
+  writtenAt: string;
 };
 
 export type FollowUpChanges = {
@@ -61,15 +61,19 @@ export class FollowUpsRepository {
     return rowCount > 0;
   }
 
-  /** A follow-up that missed a handover while it was queued goes to the customer's new owner. */
+  /**
+   * A follow-up that missed a handover goes to the customer's new owner: it was written before the
+   * handover, or on a former owner's device that had not learned of it.
+   */
   async upsertFollowUp(caller: Caller, step: NextStep): Promise<void> {
     await caller.db.execute(preparedSql`
       INSERT INTO follow_up (id, customer_id, due_on, assigned_at, owner_id)
       VALUES (${step.workLogId}, ${step.customerId}, ${step.dueOn}, ${caller.now}, coalesce(
         (SELECT c.owner_id FROM customer c JOIN app_user u ON u.id = c.owner_id AND u.active
           WHERE c.id = ${step.customerId} AND EXISTS (SELECT FROM owner_change h
-            WHERE h.customer_id = c.id AND h.kind = 'handover' AND h.to_user_id = c.owner_id
-              AND h.created_at >= ${step.knownUntil ?? "-infinity"})),
+            WHERE h.customer_id = c.id AND h.kind = 'handover'
+              AND (h.created_at >= ${step.writtenAt}
+                OR (h.from_user_id = ${caller.userId} AND NOT ${step.isCustomerVisible})))),
         ${caller.userId}))
       ON CONFLICT (company_id, id)
         DO UPDATE SET due_on = excluded.due_on, is_ticked = false, done_at = NULL`);

@@ -11,6 +11,7 @@ export type ActivityScope = { customerIds: readonly string[]; eventId?: string }
  * took place after the promise, as when the promise was queued on another device.
  */
 function buildFulfilmentTime(caller: Caller): Sql {
+  // GROUP BY and IS TRUE keep the lookups on the event's and the customer's indexes.
   return sql`least(
     (SELECT min(l.occurred_at) FROM work_log l
       WHERE l.event_id = f.scheduled_event_id AND l.deleted_at IS NULL GROUP BY l.event_id),

@@ -16,21 +16,21 @@ export function buildFormerEventAccess(caller: Caller, eventId: string, writtenA
       AND former.ended_at >= ${buildOldestSyncTime(writtenAt)})`;
 }
 
-/** The caller saw the customer until a merge, an owner change or the end of an invitation. */
+/** The caller saw one of the customers until a merge, an owner change or the end of an invitation. */
 export function buildFormerCustomerAccess(
   caller: Caller,
-  customerId: string,
+  customerIds: readonly string[],
   writtenAt: string,
 ): Sql {
   const oldestSyncTime = buildOldestSyncTime(writtenAt);
   return sql`(
     EXISTS (SELECT FROM customer merged
-      WHERE merged.id = ${customerId} AND merged.deleted_at >= ${oldestSyncTime}
+      WHERE merged.id = ANY(${customerIds}::uuid[]) AND merged.deleted_at >= ${oldestSyncTime}
         AND ${buildCustomerVisibility(caller, "merged")})
     OR EXISTS (SELECT FROM owner_change h
-      WHERE h.customer_id = ${customerId} AND h.created_at >= ${oldestSyncTime}
+      WHERE h.customer_id = ANY(${customerIds}::uuid[]) AND h.created_at >= ${oldestSyncTime}
         AND (h.from_user_id IS NULL OR ${buildTeamCondition(caller, "h.from_user_id")}))
     OR EXISTS (SELECT FROM former_attendee former
-      WHERE former.user_id = ${caller.userId} AND former.shared_customer_id = ${customerId}
+      WHERE former.user_id = ${caller.userId} AND former.shared_customer_id = ANY(${customerIds}::uuid[])
         AND former.ended_at >= ${oldestSyncTime}))`;
 }

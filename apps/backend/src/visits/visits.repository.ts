@@ -44,9 +44,13 @@ export class VisitsRepository {
       WHERE id = ${id} AND deleted_at IS NULL`);
   }
 
-  async hasFormerAccess(caller: Caller, customerId: string, visitedAt: string): Promise<boolean> {
+  async hasFormerAccess(
+    caller: Caller,
+    customerIds: readonly string[],
+    visitedAt: string,
+  ): Promise<boolean> {
     const { hasAccess } = await caller.db.queryRow<{ hasAccess: boolean }>(preparedSql`
-      SELECT ${buildFormerCustomerAccess(caller, customerId, visitedAt)} AS has_access`);
+      SELECT ${buildFormerCustomerAccess(caller, customerIds, visitedAt)} AS has_access`);
     return hasAccess;
   }
 

@@ -53,18 +53,16 @@ export class VisitsService {
     const customer = requireFound(
       await this.customerAccess.findSurvivor(caller, customerId, "update"),
     );
-    if (
-      !customer.isVisible &&
-      !(await this.repository.hasFormerAccess(caller, customerId, visitedAt))
-    ) {
-      throw new ApiError("not_found");
-    }
+    const canWrite =
+      customer.isVisible ||
+      (await this.repository.hasFormerAccess(caller, [customerId, customer.id], visitedAt));
 
     const newVisit = { id, customerId: customer.id, visitedAt, summary };
-    if (await this.repository.insertVisit(caller, newVisit)) {
+    if (canWrite && (await this.repository.insertVisit(caller, newVisit))) {
       await this.lastVisits.refreshLastVisits(caller, [customer.id]);
       await this.followUps.completeFulfilled(caller, { customerIds: [customer.id] });
     }
+    // Without an insert, only the author's repeat of a stored visit succeeds.
     const visit = requireFound(await this.repository.findVisit(caller, id));
     assertRepeatedByAuthor(caller, visit.authorId);
     return visit;

@@ -18,6 +18,7 @@ export type LoggedEvent = {
 export class LoggedEventsRepository {
   /** Locks the event's customer, then the event, in one statement. Finds cancelled events too. */
   async lockEvent(caller: Caller, eventId: string): Promise<LoggedEvent | undefined> {
+    // IS TRUE keeps the attendee lookup off the index of the user's whole schedule.
     const event = await caller.db.queryOptionalRow<
       LoggedEvent & { lockedCustomerId: string | null }
     >(preparedSql`
@@ -27,8 +28,8 @@ export class LoggedEventsRepository {
       SELECT e.id, e.title, e.start_at, e.customer_id, locked.id AS locked_customer_id,
         ${buildEventVisibility(caller, "e")} AS is_visible,
         locked.is_visible IS TRUE AS is_customer_visible,
-        EXISTS (SELECT FROM attendee a WHERE a.event_id = e.id AND a.user_id = ${caller.userId}
-          AND a.status <> 'declined') AS is_attending
+        EXISTS (SELECT FROM attendee a WHERE a.event_id = e.id
+          AND (a.user_id = ${caller.userId} AND a.status <> 'declined') IS TRUE) AS is_attending
       FROM event e LEFT JOIN locked ON true WHERE e.id = ${eventId} FOR SHARE OF e`);
     // An edit or a merge can move the event to another customer while the statement waits.
     const hasMoved = event && event.lockedCustomerId !== event.customerId;

@@ -9,13 +9,14 @@ import type { ListWorkLogsDto } from "./dto/list-work-logs.dto.ts";
 import type { WorkLogDto } from "./dto/work-log.dto.ts";
 import { buildWorkLogSelect, buildWorkLogVisibility } from "./work-log-sql.ts";
 
-function buildPageQuery(caller: Caller, filter: Sql, { after, fetchCount }: PageRequest): Sql {
+const NEWEST_FIRST = sql`ORDER BY l.occurred_at DESC, l.id DESC`;
+
+function buildPageClauses(filter: Sql, { after, fetchCount }: PageRequest): Sql {
   const condition = joinConditions([
     filter,
     after && sql`(l.occurred_at, l.id) < (${after[0]}, ${after[1]})`,
   ]);
-  return sql`${buildWorkLogSelect(caller)} WHERE l.deleted_at IS NULL AND ${condition}
-    ORDER BY l.occurred_at DESC, l.id DESC LIMIT ${fetchCount}`;
+  return sql`WHERE l.deleted_at IS NULL AND ${condition} ${NEWEST_FIRST} LIMIT ${fetchCount}`;
 }
 
 @Injectable()
@@ -30,12 +31,15 @@ export class WorkLogReadingRepository {
       from && sql`l.occurred_at >= ${getDayStart(from, caller.timeZone)}`,
       to && sql`l.occurred_at < ${getDayStart(addIsoDays(to, 1), caller.timeZone)}`,
     ]);
-    return caller.db.queryRows(buildPageQuery(caller, filter, page));
+    // The page is chosen before the joins. Otherwise PostgreSQL joins every log, then sorts.
+    const logs = sql`(SELECT * FROM work_log l ${buildPageClauses(filter, page)})`;
+    return caller.db.queryRows(sql`${buildWorkLogSelect(caller, logs)} ${NEWEST_FIRST}`);
   }
 
   listEventLogs(caller: Caller, eventId: string, page: PageRequest): Promise<WorkLogDto[]> {
     const filter = sql`l.event_id = ${eventId} AND ${buildWorkLogVisibility(caller)}`;
-    return caller.db.queryRows(preparedSql`${buildPageQuery(caller, filter, page)}`);
+    return caller.db.queryRows(preparedSql`
+      ${buildWorkLogSelect(caller)} ${buildPageClauses(filter, page)}`);
   }
 
   findVisibleLog(caller: Caller, id: string): Promise<WorkLogDto | undefined> {

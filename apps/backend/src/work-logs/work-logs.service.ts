@@ -40,6 +40,8 @@ export class WorkLogsService {
     const writtenAt = clampToNow(caller, body.writtenAt);
     const event = requireFound(await this.events.lockEvent(caller, eventId));
     if (!event.isAttending && !(await this.events.wasAttending(caller, eventId, writtenAt))) {
+      const repeatedLog = await this.reading.findOwnLog(caller, id);
+      if (repeatedLog) return repeatedLog;
       throw event.isVisible
         ? new ApiError(
             "forbidden",
@@ -129,7 +131,8 @@ export class WorkLogsService {
       workLogId: id,
       dueOn,
       customerId: event.customerId,
-      knownUntil: event.isCustomerVisible ? writtenAt : null,
+      isCustomerVisible: event.isCustomerVisible,
+      writtenAt,
     });
   }
 
