@@ -24,4 +24,5 @@ USER node
 EXPOSE 3000
 HEALTHCHECK --interval=15s --timeout=8s --start-period=20s \
   CMD ["wget", "-q", "-O", "/dev/null", "http://127.0.0.1:3000/health"]
-CMD ["node", "apps/backend/dist/main.js"]
+# The heap options of `npm start`.
+CMD ["node", "--max-semi-space-size=4", "--heap-growing-percent=30", "apps/backend/dist/main.js"]

@@ -1,9 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { ApiClient } from "../../../apps/backend/testing/api-client.ts";
 import { waitUntil } from "../../../apps/backend/testing/wait-until.ts";
 import { PostgresCluster } from "./postgres-cluster.ts";
 import { findFreePort, REPOSITORY_ROOT, TestProcess } from "./processes.ts";
+
+const { scripts } = JSON.parse(readFileSync(join(REPOSITORY_ROOT, "package.json"), "utf8"));
+const NODE_FLAGS: string[] = scripts.start.match(/--\S+/g);
 
 export type Login = { companyCode: string; account: string; password: string };
 
@@ -15,7 +19,7 @@ export function spawnEntryPoint(
   input?: string,
 ): TestProcess {
   const script = join(REPOSITORY_ROOT, "apps/backend/dist", `${name}.js`);
-  return new TestProcess(process.execPath, ["--conditions=built", script, ...commandArguments], {
+  return new TestProcess(process.execPath, [...NODE_FLAGS, script, ...commandArguments], {
     env: environment,
     input,
   });
