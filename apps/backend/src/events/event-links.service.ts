@@ -53,8 +53,9 @@ export class EventLinksService {
     requested: Partial<EventLinks>,
   ): Promise<ResolvedLinks> {
     const { customerId = stored.customerId, opportunityId = stored.opportunityId } = requested;
-    if (opportunityId && opportunityId !== stored.opportunityId) {
-      return this.resolveOpportunity(caller, opportunityId, requested.customerId);
+    const isChanged = opportunityId !== stored.opportunityId || customerId !== stored.customerId;
+    if (requested.opportunityId && isChanged) {
+      return this.resolveOpportunity(caller, requested.opportunityId, requested.customerId);
     }
     if (!customerId) return { ...NO_LINKS, canShareCustomer: false };
 

@@ -38,10 +38,18 @@ export function EventBlock({ event, personId, height, isNarrow }: EventBlockProp
     { text: description, color: undefined },
     { text: hours, color: undefined },
   ].slice(0, lineCount - 1);
+  // The visible lines come first, for voice control, and then those that did not fit.
+  const nameParts = [
+    event.title,
+    ...detailLines.map(({ text }) => text),
+    badge?.label,
+    description,
+    hours,
+  ];
 
   return (
     <Touchable
-      aria-label={[event.title, hours, description, badge?.label].filter(Boolean).join(", ")}
+      aria-label={[...new Set(nameParts)].filter(Boolean).join(", ")}
       onPress={() => router.push(`/events/${event.id}`)}
       style={[
         tw`flex-row overflow-hidden rounded-lg border border-line bg-card`,

@@ -1,4 +1,6 @@
 import type { IsoDate } from "@roundbook/domain/dates";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
@@ -9,7 +11,6 @@ import { formatTime, toLocalDate } from "@/lib/format/dates";
 import type { PendingEvent } from "../events/event-queries";
 import { isParticipant } from "../events/event-status";
 import { EVENT_TYPE_STYLES } from "../events/event-type-styles";
-import { describeDay } from "./day-label";
 
 const MAX_LINE_COUNT = 3;
 
@@ -36,10 +37,15 @@ export function MonthCell({
   const numberColor = isInMonth ? "main" : "muted";
   const getLabel = ({ title, startAt }: PendingEvent): string =>
     isWide && toLocalDate(new Date(startAt)) === day ? `${formatTime(startAt)} ${title}` : title;
+  const nameParts = [
+    format(parseISO(day), "EEEE, MMMM d"),
+    ...shownEvents.map(getLabel),
+    hiddenCount > 0 && `+${hiddenCount} more`,
+  ];
 
   return (
     <Touchable
-      aria-label={describeDay(day, events.length)}
+      aria-label={nameParts.filter(Boolean).join(", ")}
       onPress={onPress}
       style={tw.style(
         "flex-1 gap-0.5 border-l border-t border-line",
@@ -72,7 +78,7 @@ export function MonthCell({
       ))}
       {hiddenCount > 0 && (
         <Text variant="meta" maxFontSizeMultiplier={1.2} style={tw`px-1`}>
-          {isWide ? `${hiddenCount} more` : `+${hiddenCount}`}
+          {isWide ? `+${hiddenCount} more` : `+${hiddenCount}`}
         </Text>
       )}
     </Touchable>

@@ -12,7 +12,7 @@ import { filterEventsOnDay } from "./day-layout";
 import type { ScheduleViewProps } from "./schedule-view-props";
 
 export function WeekStrip({ date, days, events, now, onSelectDay }: ScheduleViewProps): ReactNode {
-  const { tw, isWide } = useTheme();
+  const { tw } = useTheme();
   return (
     <View style={tw`flex-row`}>
       {days.map((day) => {
@@ -33,7 +33,7 @@ export function WeekStrip({ date, days, events, now, onSelectDay }: ScheduleView
           >
             {isSelected && <GradientFill radius={12} />}
             <Text variant="caption" color={color} maxFontSizeMultiplier={1.4}>
-              {format(parseISO(day), isWide ? "EEE" : "EEEEE")}
+              {format(parseISO(day), "EEE")}
             </Text>
             <Text variant="heading" color={color} maxFontSizeMultiplier={1.4}>
               {format(parseISO(day), "d")}

@@ -1,8 +1,9 @@
 import type { IsoDate } from "@roundbook/domain/dates";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { formatCount } from "@/lib/format/numbers";
-import { formatDayName } from "../events/event-times";
 
-/** The accessible name of a day's button: "Thursday 7 January, 3 events". */
+/** "Thu 7 January, 3 events". It starts with the day button's visible text, for voice control. */
 export function describeDay(day: IsoDate, eventCount: number): string {
-  return `${formatDayName(day)}, ${formatCount(eventCount, "event")}`;
+  return `${format(parseISO(day), "EEE d MMMM")}, ${formatCount(eventCount, "event")}`;
 }

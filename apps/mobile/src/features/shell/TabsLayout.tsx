@@ -25,7 +25,6 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           <Touchable
             key={label}
             role="tab"
-            aria-label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(tabName, route?.params)}
             style={tw`min-h-15 flex-1 items-center justify-center gap-0.5`}
