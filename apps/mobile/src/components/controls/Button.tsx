@@ -71,9 +71,10 @@ export function Button(props: ButtonProps): ReactNode {
         <Text variant="strong" color={color} style={tw`text-center`}>
           {label}
         </Text>
+        {/* The parentheses keep the hint out of the label, which the accessible name must contain. */}
         {lacksConnection && (
           <Text variant="meta" color={color} style={tw`text-center`}>
-            {NEEDS_CONNECTION_HINT}
+            ({NEEDS_CONNECTION_HINT})
           </Text>
         )}
       </View>
