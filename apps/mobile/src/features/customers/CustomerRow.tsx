@@ -4,8 +4,10 @@ import { Avatar } from "@/components/display/Avatar";
 import { ListRow } from "@/components/display/ListRow";
 import { useTheme } from "@/components/theme/use-theme";
 import { joinDetails } from "@/lib/format/text";
+import { useCompanyToday } from "@/lib/session/account-context";
 import { ClaimButton } from "../ownership/ClaimButton";
 import { WatchButton } from "../watch/WatchButton";
+import { isVisitOverdue } from "./customer-filters";
 import type { Customer } from "./customer-queries";
 import { LastVisit } from "./LastVisit";
 import { useOwnerLabel } from "./use-owner-label";
@@ -24,9 +26,11 @@ export function CustomerRowActions({ customer }: { customer: Customer }): ReactN
 
 export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactNode {
   const { tw } = useTheme();
+  const today = useCompanyToday();
   const ownerLabel = useOwnerLabel(customer);
   // Beside a Claim button there is no room for the date, which then moves under the name.
   const hasClaimButton = customer.ownerId === null;
+  const hasVisitStatus = Boolean(customer.lastVisitAt ?? customer.syncStatus) || isVisitOverdue(customer, today);
   const lastVisit = <LastVisit customer={customer} />;
   return (
     <ListRow
@@ -37,7 +41,7 @@ export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactNode 
       actions={<CustomerRowActions customer={customer} />}
       onPress={onPress}
     >
-      {hasClaimButton && (
+      {hasClaimButton && hasVisitStatus && (
         <View style={tw`flex-row flex-wrap items-center gap-1.5`}>{lastVisit}</View>
       )}
     </ListRow>

@@ -10,10 +10,10 @@ import { HandoverSheet } from "../ownership/HandoverSheet";
 import { useBriefingQuery } from "../ownership/ownership-queries";
 import { usePoolReturnQuery } from "../pool-rules/pool-rule-queries";
 import { VisitFormSheet } from "../visits/VisitFormSheet";
+import { WatchButton } from "../watch/WatchButton";
 import { useCustomerQuery } from "./customer-queries";
 import { CustomerDetail } from "./CustomerDetail";
 import { CustomerMenu } from "./CustomerMenu";
-import { WatchButton } from "../watch/WatchButton";
 
 type OpenSheet = { name: "visit" | "assign" | "handover"; toUserId?: string };
 
