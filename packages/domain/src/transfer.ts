@@ -31,3 +31,6 @@ export const SPREADSHEET_MIME_TYPES: Record<SpreadsheetFormat, string> = {
   csv: "text/csv",
   xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 };
+
+/** The rows of an Excel sheet, with its header. */
+export const MAX_WORKBOOK_ROWS = 1_048_576;

@@ -1,0 +1,95 @@
+import { MAX_UNPACKED_BYTES } from "@roundbook/domain/imports";
+import { foldText } from "@roundbook/domain/search";
+import type { TransferKind } from "@roundbook/domain/transfer";
+import { unzipSync } from "fflate";
+import readXlsxFile from "read-excel-file/universal";
+import { ApiError, InvalidFieldsError } from "../../common/api-error.ts";
+import { findHeader } from "../mapping/find-header.ts";
+import { RECORD_NOUNS } from "../mapping/header-aliases.ts";
+import { type Cell, cleanText, isEmptyRow, type SourceRow } from "./cells.ts";
+
+type Sheet = { name: string; rows: SourceRow[] };
+
+export type WorkbookSheet = { sheetNames: string[]; sheet: string | null; rows: SourceRow[] };
+
+const SHEET_NAME_BONUS = 100;
+
+/** Reads only the archive's directory. fflate never unpacks an entry past its declared size. */
+function assertUnpackedSize(bytes: Uint8Array): void {
+  let byteCount = 0;
+  unzipSync(bytes, {
+    filter: ({ originalSize }) => {
+      byteCount += originalSize;
+      return false;
+    },
+  });
+  if (byteCount > MAX_UNPACKED_BYTES) {
+    throw new ApiError(
+      "too_large",
+      "This workbook unpacks to more than 150 MB. Save the sheet as CSV, or split it.",
+    );
+  }
+}
+
+/** Whole numbers keep every digit. Others lose the binary noise past Excel's 15 digits. */
+function parseNumber(text: string): Cell {
+  return /^\d+$/.test(text) ? text : Number(Number(text).toPrecision(15));
+}
+
+function convertCell(value: unknown): Cell {
+  if (value instanceof Date) {
+    // A workbook's dates have no time zone, and the library returns them as UTC.
+    const rounded = new Date(Math.round(value.getTime() / 1000) * 1000);
+    return (rounded.toJSON() ?? "#NUM!").replace(/(T00:00:00)?\.000Z$/, "");
+  }
+  if (typeof value === "string") return cleanText(value);
+  if (typeof value === "boolean") return String(value);
+  return typeof value === "number" ? value : "";
+}
+
+async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  try {
+    assertUnpackedSize(bytes);
+    const sheets = await readXlsxFile(new Blob([bytes as Uint8Array<ArrayBuffer>]), {
+      parseNumber,
+    });
+    return sheets.map(({ sheet, data }) => ({
+      name: cleanText(sheet),
+      rows: data
+        .map((values, index) => ({ number: index + 1, cells: values.map(convertCell) }))
+        .filter(({ cells }) => !isEmptyRow(cells)),
+    }));
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new InvalidFieldsError({
+      file: "This file is not a readable Excel workbook. Save it again as .xlsx or CSV.",
+    });
+  }
+}
+
+function scoreSheet({ name, rows }: Sheet, kind: TransferKind): number {
+  const singularName = foldText(name).replace(/ies$/, "y").replace(/s$/, "");
+  const bonus = RECORD_NOUNS[kind].includes(singularName) ? SHEET_NAME_BONUS : 0;
+  return bonus + (findHeader(rows, kind)?.score ?? 0);
+}
+
+/** Without `sheetName`, takes the sheet whose name and header fit `kind` best. */
+export async function readWorkbook(
+  bytes: Uint8Array,
+  kind: TransferKind,
+  sheetName: string | undefined,
+): Promise<WorkbookSheet> {
+  const sheets = (await readSheets(bytes)).filter(({ rows }) => rows.length > 0);
+  const scores = sheets.map((sheet) => scoreSheet(sheet, kind));
+  const sheet = sheetName
+    ? sheets.find(({ name }) => name === sheetName)
+    : sheets[scores.indexOf(Math.max(...scores))];
+  if (sheetName && !sheet) {
+    throw new InvalidFieldsError({ sheet: `This workbook has no sheet “${sheetName}” with rows` });
+  }
+  return {
+    sheetNames: sheets.map(({ name }) => name),
+    sheet: sheet?.name ?? null,
+    rows: sheet?.rows ?? [],
+  };
+}

@@ -1,0 +1,46 @@
+import { IMPORT_FIELD_LABELS, type ImportField } from "@roundbook/domain/import-fields";
+import { REPLACEMENT_CHARACTER } from "../reading/cells.ts";
+
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!)$/;
+const EXPONENT_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
+const DIGIT_FIELDS: ImportField[] = ["id", "customerId", "phone", "taxId", "customerTaxId"];
+const LIST_ITEM = /\s*"((?:[^"]|"")*)"\s*(?=[,;|\n]|$)|[^,;|\n]+/g;
+
+/** One text from the filled cells of a field's columns. Most fields take the first. */
+export function combineTexts(field: ImportField, [first = "", ...others]: string[]): string {
+  switch (field) {
+    case "name":
+    case "customerName":
+    case "title":
+      // The first column may already hold the whole name.
+      return [first, ...others.filter((part) => !first.endsWith(` ${part}`))]
+        .join(" ")
+        .replace(/[\t\n]+/g, " ");
+    case "address":
+      return [first, ...others.filter((part) => !`${first},`.includes(`, ${part},`))].join(", ");
+    case "tags":
+    case "keyNotes":
+    case "summary":
+      return [first, ...others].join("\n");
+    default:
+      return first;
+  }
+}
+
+/** Returns the error message for a value that another program has already destroyed. */
+export function findDamage(field: ImportField, text: string): string | undefined {
+  const label = IMPORT_FIELD_LABELS[field];
+  if (text.includes(REPLACEMENT_CHARACTER)) return `${label} has an unreadable character`;
+  if (SPREADSHEET_ERROR.test(text)) return `${label} holds the spreadsheet error ${text}`;
+  if (EXPONENT_NOTATION.test(text) && DIGIT_FIELDS.includes(field)) {
+    return `${label} “${text}” was rounded by a spreadsheet. Format its column as text and save again.`;
+  }
+  return undefined;
+}
+
+/** Splits at commas, semicolons, bars and line breaks, except inside quotation marks. */
+export function splitList(text: string): string[] {
+  return [...text.matchAll(LIST_ITEM)]
+    .map(([item, quoted]) => (quoted?.replaceAll('""', '"') ?? item).trim())
+    .filter(Boolean);
+}
