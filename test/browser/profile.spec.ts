@@ -64,7 +64,7 @@ test("sign-out finishes while the server is not answering", async (t) => {
 test("work queued before a password reset is sent once the new password is chosen", async (t) => {
   const { admin, owner } = await server.createCompany();
   const page = await openPage(t, owner, "/customers");
-  await pressButton(page, /^(Add|New) customer$/);
+  await pressButton(page, "New customer");
   await fillFields(page, { Name: "Acme Tiles" });
   await page.context().setOffline(true);
   await pressButton(page, "Save");

@@ -43,14 +43,14 @@ export function Chip({ label, onPress, isActive = false, action = "open" }: Chip
 /** One scrolling row on a phone, wrapping rows on a wide screen. */
 export function ChipRow({ children }: PropsWithChildren): ReactNode {
   const { tw, isWide } = useTheme();
-  if (isWide) return <View style={tw`flex-row flex-wrap gap-x-2`}>{children}</View>;
+  // One element type for both widths, so that rotating the device does not close a chip's sheet.
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={tw`-mx-4 shrink-0 grow-0`}
-      contentContainerStyle={tw`gap-2 px-4`}
+      contentContainerStyle={tw.style("gap-x-2 px-4", isWide && "w-full flex-wrap")}
     >
       {children}
     </ScrollView>
