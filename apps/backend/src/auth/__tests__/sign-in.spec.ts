@@ -3,6 +3,7 @@ import { afterEach, test } from "node:test";
 import { addDays } from "date-fns/addDays";
 import { TEST_PASSWORD } from "../../../testing/test-company.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
+import { PasswordsService } from "../../passwords/passwords.service.ts";
 
 const server = await startTestServer();
 afterEach(() => server.clock.resetTime());
@@ -29,6 +30,18 @@ test("an unknown company code answers company_not_found", async () => {
 test("an unknown account answers wrong_credentials", async () => {
   const { body } = await signIn(await server.createCompany(), { account: "nobody" });
   assert.equal(body.code, "wrong_credentials");
+});
+
+test("the password is hashed for an unknown account too", async (t) => {
+  const verifyPassword = t.mock.method(server.app.get(PasswordsService), "verifyPassword");
+  await signIn(await server.createCompany(), { account: "nobody" });
+  assert.equal(verifyPassword.mock.callCount(), 1);
+});
+
+test("a lapsed subscription applies from the next request", async () => {
+  const company = await server.createCompany();
+  await server.query(company, "UPDATE company SET subscription_status = 'expired'");
+  assert.equal((await company.owner.send("GET", "/users")).body.code, "subscription_inactive");
 });
 
 test("a disabled account is revealed only after the right password", async () => {
