@@ -76,8 +76,9 @@ export function getImportFieldLabel(kind: TransferKind, field: ImportField): str
 /** Returns the error message, or undefined when every required field has a column. */
 export function validateMappedFields(
   kind: TransferKind,
-  mappedFields: readonly (ImportField | null)[],
+  columns: readonly { field: ImportField | null }[],
 ): string | undefined {
+  const mappedFields = columns.map(({ field }) => field);
   const missingLabels = REQUIRED_FIELDS[kind]
     .filter((fields) => !fields.some((field) => mappedFields.includes(field)))
     .map((fields) => fields.map((field) => IMPORT_FIELD_LABELS[field]).join(" or "));

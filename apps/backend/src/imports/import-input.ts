@@ -26,10 +26,7 @@ export async function parseMapping(text: string | undefined): Promise<ImportMapp
 
 /** Refuses a file that cannot be imported without a guess. */
 export function assertImportable({ kind, mapping, file }: ImportInput): void {
-  const message = validateMappedFields(
-    kind,
-    file.columns.map(({ field }) => field),
-  );
+  const message = validateMappedFields(kind, file.columns);
   if (message) throw new InvalidFieldsError({ mapping: message });
   if (file.rowCount === 0)
     throw new InvalidFieldsError({ file: "This file has no rows below its header" });

@@ -45,7 +45,7 @@ export function useJobMutation(startJob: () => Promise<ImportDto>): ApiMutation<
 }
 
 export function useDownloadMutation(saveFile: () => Promise<void>): ApiMutation<void> {
-  return useMutation({ mutationFn: saveFile, onError: showErrorToast });
+  return useMutation<void>({ mutationFn: saveFile, onError: showErrorToast });
 }
 
 /** A finished job can have changed any record, also colleagues and groups. */

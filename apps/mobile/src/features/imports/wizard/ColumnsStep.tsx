@@ -35,10 +35,7 @@ export function ColumnsStep({ draft, onChange, onBack, onNext }: ColumnsStepProp
   const columns = mapping.columns ?? proposal.map(({ header, field }) => ({ header, field }));
   const problem =
     inspection &&
-    (validateMappedFields(
-      kind,
-      columns.map(({ field }) => field),
-    ) ??
+    (validateMappedFields(kind, columns) ??
       validateText(SOURCE_RULE, mapping.source ?? inspection.source));
 
   const cardProps = {
@@ -59,7 +56,25 @@ export function ColumnsStep({ draft, onChange, onBack, onNext }: ColumnsStepProp
     detail: joinDetails(samples) || "No values",
     value: columns.find((column) => column.header === header)?.field ?? "",
   });
-  const isRefused = query.error instanceof ApiError && query.error.isRefusal;
+  const recognisedCard = (
+    <ChoicesCard
+      key="recognised"
+      title="Recognised columns"
+      rows={proposal.filter(({ field }) => field).map(buildRow)}
+      {...cardProps}
+    />
+  );
+  const otherCard = (
+    <ChoicesCard
+      key="other"
+      title="Other columns"
+      hint="Give two columns the same field to join them, as with a street and a city."
+      rows={proposal.filter(({ field, samples }) => !field && samples.length > 0).map(buildRow)}
+      {...cardProps}
+    />
+  );
+  const isProposalIncomplete = validateMappedFields(kind, proposal) !== undefined;
+  const refusal = query.error instanceof ApiError && query.error.isRefusal ? query.error : null;
 
   return (
     <WizardScreen
@@ -77,19 +92,9 @@ export function ColumnsStep({ draft, onChange, onBack, onNext }: ColumnsStepProp
         hasIds={columns.some(({ field }) => field === "id" || field === "customerId")}
         onChange={onChange}
       />
-      {isRefused && <Notice tone="danger" message={query.error.message} />}
-      {!inspection && !isRefused && <QueryFallback query={query} />}
-      <ChoicesCard
-        title="Recognised columns"
-        rows={proposal.filter(({ field }) => field).map(buildRow)}
-        {...cardProps}
-      />
-      <ChoicesCard
-        title="Other columns"
-        hint="Give two columns the same field to join them, as with a street and a city."
-        rows={proposal.filter(({ field, samples }) => !field && samples.length > 0).map(buildRow)}
-        {...cardProps}
-      />
+      {refusal && <Notice tone="danger" message={refusal.message} />}
+      {!inspection && !refusal && <QueryFallback query={query} />}
+      {isProposalIncomplete ? [otherCard, recognisedCard] : [recognisedCard, otherCard]}
     </WizardScreen>
   );
 }
