@@ -16,7 +16,9 @@ import type { CustomerFiltersDto } from "./dto/customer-filters.dto.ts";
 import type { CustomerDto } from "./dto/customer.dto.ts";
 import type { TagDto } from "./dto/tag.dto.ts";
 
-export const PROBE_ROW_COUNT = 2000;
+// Each match extends the probe, so it continues only while matches are common.
+export const INITIAL_PROBE_ROW_COUNT = 400;
+const PROBE_ROWS_PER_MATCH = 40;
 
 /** The ids that the search and tag indexes return, or undefined when neither filter is set. */
 function buildIndexedIdsQuery({ q = "", tag }: CustomerFiltersDto): Sql | undefined {
@@ -75,25 +77,32 @@ export class CustomerListRepository {
       ORDER BY ${buildSortOrder(request.sort, "page")}`);
   }
 
-  /** Returns undefined when the probe reached its last row, so that matches may lie beyond it. */
+  /**
+   * Returns undefined when the probe ends before the page is full. Rows past its end pass the filter,
+   * which fills the LIMIT and so stops the scan.
+   */
   private async probeScopes(
     caller: Caller,
     { filters: { q, tag, ...filters }, sort, page }: CustomerListRequest,
     scopes: Sql[],
   ): Promise<CustomerDto[] | undefined> {
-    const probeRequest = { filters, sort, page: { ...page, fetchCount: PROBE_ROW_COUNT } };
+    const maxRowCount = INITIAL_PROBE_ROW_COUNT + PROBE_ROWS_PER_MATCH * page.fetchCount;
+    const probeRequest = { filters, sort, page: { ...page, fetchCount: maxRowCount } };
+    const match = buildCustomerMatch(caller, { q, tag }, "c");
     const order = buildSortOrder(sort, "c");
     const rows = await caller.db.queryRows<CustomerDto & { isProbeEnd: boolean }>(sql`
       SELECT detail.*, page.is_probe_end FROM (
         SELECT * FROM (
-          SELECT *, row_number() OVER (ORDER BY ${order} ROWS CURRENT ROW) = ${PROBE_ROW_COUNT} AS is_probe_end
+          SELECT *, row_number() OVER so_far >= ${INITIAL_PROBE_ROW_COUNT}
+            + ${PROBE_ROWS_PER_MATCH} * count(*) FILTER (WHERE ${match}) OVER so_far AS is_probe_end
           FROM (${buildOrderedScan(caller, probeRequest, scopes, ["search_text", "tags"])}) c
+          WINDOW so_far AS (ORDER BY ${order} ROWS UNBOUNDED PRECEDING)
         ) c
-        WHERE is_probe_end OR (${buildCustomerMatch(caller, { q, tag }, "c")})
+        WHERE is_probe_end OR (${match})
         ORDER BY ${order} LIMIT ${page.fetchCount}
       ) page ${buildDetailJoin(caller)}
       ORDER BY ${buildSortOrder(sort, "page")}`);
-    if (rows.at(-1)?.isProbeEnd) return undefined;
+    if (rows.some(({ isProbeEnd }) => isProbeEnd)) return undefined;
     return rows.map(({ isProbeEnd, ...customer }) => customer);
   }
 }

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createContact, createCustomer } from "../../../testing/customer-fixtures.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
-import { PROBE_ROW_COUNT } from "../customer-list.repository.ts";
+import { INITIAL_PROBE_ROW_COUNT } from "../customer-list.repository.ts";
 
 const server = await startTestServer();
 const smallCompany = await server.createCompany();
@@ -12,7 +12,7 @@ await server.query(
   largeCompany,
   `INSERT INTO customer (name, search_text, owner_id, created_by)
    SELECT '!', '!', $1, $1 FROM generate_series(1, $2)`,
-  [largeCompany.owner.id, PROBE_ROW_COUNT],
+  [largeCompany.owner.id, INITIAL_PROBE_ROW_COUNT],
 );
 
 const CUSTOMERS = [

@@ -2,7 +2,7 @@ import { buildSearchText } from "@roundbook/domain/search";
 import fc from "fast-check";
 import { createGroup } from "../../../testing/customer-fixtures.ts";
 import { createEvent } from "../../../testing/event-fixtures.ts";
-import { PROBE_ROW_COUNT } from "../customer-list.repository.ts";
+import { INITIAL_PROBE_ROW_COUNT } from "../customer-list.repository.ts";
 
 export const SEED = 20270108;
 const DAY_MS = 86_400_000;
@@ -11,7 +11,7 @@ export const RARE_WORDS = ["Zürich", "Straße", "瓷砖", "Керамика", "
 const COMMON_WORDS = ["Acme", "acme", "Tiles", "Bau", "Café", "Stone", "& Co.", "Hotel"];
 
 // More than the probe reads, even for a salesperson, so that both search paths run for every role.
-const CUSTOMER_COUNT = PROBE_ROW_COUNT * 2.5;
+const CUSTOMER_COUNT = INITIAL_PROBE_ROW_COUNT * 5;
 
 function chooseMostly(common, rare, weight) {
   return fc.oneof({ arbitrary: common, weight }, { arbitrary: rare, weight: 1 });
