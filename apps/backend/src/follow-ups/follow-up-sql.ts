@@ -6,7 +6,8 @@ import { rawSql, type Sql, sql } from "../database/sql.ts";
 export function buildOpenFollowUpCondition(alias: string): Sql {
   const followUp = rawSql(alias);
   return sql`(${followUp}.done_at IS NULL
-    AND (SELECT parent.deleted_at FROM customer parent WHERE parent.id = ${followUp}.customer_id) IS NULL)`;
+    AND NOT EXISTS (SELECT FROM customer parent
+      WHERE parent.id = ${followUp}.customer_id AND parent.deleted_at IS NOT NULL))`;
 }
 
 export function buildOverdueCondition(caller: Caller, alias: string): Sql {
