@@ -2,7 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { FIGURE_NAMES } from "@roundbook/domain/figures";
 import { createCustomer } from "../../../testing/customer-fixtures.ts";
-import { createOpportunity, getStage } from "../../../testing/opportunity-fixtures.ts";
+import {
+  createOpportunity,
+  getStage,
+  moveOpportunity,
+} from "../../../testing/opportunity-fixtures.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
 import { createVisit } from "../../../testing/visit-fixtures.ts";
 
@@ -59,4 +63,15 @@ test("every figure either applies a stage or reason filter or refuses it", async
     const { status, body } = await owner.send("GET", path);
     assert.ok(status === 200 || body.fields, path);
   }
+});
+
+test("a long lost reason that is cut at a line break still opens its rows", async () => {
+  const { owner } = await server.createCompany();
+  const opportunity = await createOpportunity(owner, (await createCustomer(owner)).id);
+  await moveOpportunity(owner, opportunity, "Lost", {
+    lostReason: `${"x".repeat(119)}\nMore text`,
+  });
+  const [{ reason }] = (await owner.get("/dashboard")).lostReasons;
+  const query = new URLSearchParams({ figure: "lostOpportunities", reason });
+  assert.equal((await owner.getAllItems(`/figures/rows?${query}`)).length, 1);
 });

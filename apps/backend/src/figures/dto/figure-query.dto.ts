@@ -9,6 +9,9 @@ import {
 import { PageQueryDto } from "../../common/dto/page.dto.ts";
 import { DateType, EnumType, Field, IdType, TextType } from "../../common/fields/index.ts";
 
+// Not trimmed: the Dashboard cuts a long reason, which can then end in a line break.
+const ReasonType = { ...TextType({ label: "Reason", maxLength: 200 }), normalize: undefined };
+
 export class DashboardQueryDto {
   @Field(EnumType(NAMED_PERIODS), {
     optional: true,
@@ -32,7 +35,7 @@ export class FigureQueryDto extends DashboardQueryDto {
   @Field(IdType, { optional: true, description: "One stage, for figures about opportunities" })
   stageId?: string;
 
-  @Field(TextType({ label: "Reason", maxLength: 200 }), {
+  @Field(ReasonType, {
     optional: true,
     description: "One reason of lostOpportunities; empty for those without a reason",
   })
