@@ -1,6 +1,8 @@
+import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addIsoDays } from "@roundbook/domain/dates";
 import { getPeriodRange } from "@roundbook/domain/figure-periods";
+import { FIGURE_NAMES } from "@roundbook/domain/figures";
 import fc from "fast-check";
 import {
   assertDashboard,
@@ -9,7 +11,10 @@ import {
   assertTeamTable,
 } from "../../../testing/figure-model/assertions.ts";
 import { commandInput, COMMANDS } from "../../../testing/figure-model/commands.ts";
-import { getModelDate } from "../../../testing/figure-model/expected-rows.ts";
+import {
+  calculateExpectedRows,
+  getModelDate,
+} from "../../../testing/figure-model/expected-rows.ts";
 import type { Model } from "../../../testing/figure-model/model.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
 
@@ -123,6 +128,21 @@ for (const { steps, periods } of fc.sample(history, {
   const model = await runHistory(steps);
   cases.push({ model, views: listViews(model, periods) });
 }
+
+test("the random histories give every figure some rows", () => {
+  const expectations = cases.flatMap(({ model, views }) =>
+    views.map(({ range }) => calculateExpectedRows(model, range)),
+  );
+  const emptyFigures = FIGURE_NAMES.filter((name) =>
+    expectations.every((rows) => rows[name].length === 0),
+  );
+  assert.deepEqual(emptyFigures, []);
+});
+
+test("the random histories remove a stage that holds opportunities", () => {
+  const opportunities = cases.flatMap(({ model }) => model.opportunities);
+  assert.ok(opportunities.some(({ moves }) => moves.some((move) => move.isStageRemoval)));
+});
 
 test("Home equals a plain recomputation of random histories", async () => {
   for (const { model } of cases) {
