@@ -187,3 +187,7 @@ CALL create_rollup('stage_exit', 'stage_stay',
   '{company_id, month, owner_id, stage_id}');
 CREATE INDEX ON stage_stay (company_id, left_at) INCLUDE (owner_id, stage_id, entered_at)
   WHERE NOT is_deleted AND left_at IS NOT NULL;
+
+-- Counting overdue follow-ups reads these two indexes and no customer row.
+CREATE INDEX ON follow_up (company_id, due_on) INCLUDE (owner_id, customer_id) WHERE done_at IS NULL;
+CREATE INDEX ON customer (company_id, id) WHERE deleted_at IS NOT NULL;

@@ -23,7 +23,10 @@ function selectOpenOpportunities(caller: Caller): Sql {
     WHERE o.owner_id = ${caller.userId} AND o.deleted_at IS NULL AND o.closed_at IS NULL`;
 }
 
-/** Reads the common table expression open_opportunity. */
+/**
+ * Reads the common table expression open_opportunity. Customers get their values by grouping, not
+ * by a join, which PostgreSQL plans as a nested loop because it underestimates one owner's rows.
+ */
 function selectCandidates(caller: Caller): Sql {
   return sql`
     SELECT id, customer_id, id AS opportunity_id, title AS opportunity_title, open_value, weighted_value,
@@ -31,14 +34,14 @@ function selectCandidates(caller: Caller): Sql {
       coalesce(days_past_close, idle_days) AS days, greatest(days_past_close, days_past_quiet) AS days_late
     FROM open_opportunity WHERE days_past_close IS NOT NULL OR days_past_quiet IS NOT NULL
     UNION ALL
-    SELECT c.id, c.id, NULL, NULL, coalesce(open_value, 0), coalesce(weighted_value, 0), 'visit_overdue',
-      NULL, ${caller.today}::date - ${buildVisitDueDate(caller, "c")}
-    FROM customer c
-    LEFT JOIN (
-      SELECT customer_id, sum(open_value) AS open_value, sum(weighted_value) AS weighted_value
-      FROM open_opportunity GROUP BY customer_id
-    ) open ON open.customer_id = c.id
-    WHERE c.owner_id = ${caller.userId} AND c.deleted_at IS NULL AND ${buildVisitOverdueCondition(caller, "c")}`;
+    SELECT id, id, NULL, NULL, sum(open_value), sum(weighted_value), 'visit_overdue', NULL, max(days_late)
+    FROM (
+      SELECT c.id, 0 AS open_value, 0 AS weighted_value,
+        ${caller.today}::date - ${buildVisitDueDate(caller, "c")} AS days_late
+      FROM customer c
+      WHERE c.owner_id = ${caller.userId} AND c.deleted_at IS NULL AND ${buildVisitOverdueCondition(caller, "c")}
+      UNION ALL SELECT customer_id, open_value, weighted_value, NULL FROM open_opportunity
+    ) parts GROUP BY id HAVING max(days_late) IS NOT NULL`;
 }
 
 // An event about one opportunity does not take care of the customer's other opportunities.

@@ -2,7 +2,7 @@ import type { DateRange } from "@roundbook/domain/dates";
 import { getPeriodRange, validatePeriod } from "@roundbook/domain/figure-periods";
 import { hasRole } from "@roundbook/domain/roles";
 import type { Caller } from "../access/caller.ts";
-import { assertInTeam, buildTeamCondition } from "../access/visibility.ts";
+import { assertInTeam } from "../access/visibility.ts";
 import { ApiError, InvalidFieldsError } from "../common/api-error.ts";
 import { rawSql, type Sql, sql } from "../database/sql.ts";
 import type { DashboardQueryDto } from "./dto/figure-query.dto.ts";
@@ -33,14 +33,19 @@ export function resolveFilter(
   };
 }
 
+/** Starts a statement that uses buildPersonCondition. It binds the team's ids once for all uses. */
+export function buildTeamClause(caller: Caller): Sql {
+  return sql`WITH team AS MATERIALIZED (SELECT unnest(${caller.teamIds}::uuid[]) AS id)`;
+}
+
 /** `column` names a person whose figures `filter` asks for. */
 export function buildPersonCondition(
   caller: Caller,
   { userId }: FigureFilter,
   column: string,
 ): Sql {
-  // IS TRUE makes the team one filter over an index range, not one scan of that range per member.
-  return userId
-    ? sql`${rawSql(column)} = ${userId}`
-    : sql`(${buildTeamCondition(caller, column)}) IS TRUE`;
+  if (userId) return sql`${rawSql(column)} = ${userId}`;
+  if (caller.teamIds === null) return sql`true`;
+  // IS TRUE makes the team one hashed filter over an index range, not one scan of it per member.
+  return sql`(${rawSql(column)} IN (SELECT id FROM team)) IS TRUE`;
 }

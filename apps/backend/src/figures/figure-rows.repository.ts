@@ -4,7 +4,7 @@ import type { PageRequest } from "../common/paging.ts";
 import { joinConditions, preparedSql, rawSql, type Sql, sql } from "../database/sql.ts";
 import type { FigureQueryDto } from "./dto/figure-query.dto.ts";
 import type { FigureRowDto, FigureSummaryDto } from "./dto/figure.dto.ts";
-import type { FigureFilter } from "./figure-filter.ts";
+import { buildTeamClause, type FigureFilter } from "./figure-filter.ts";
 import { ROW_KINDS } from "./figure-row-sql.ts";
 import { buildReasonKey, FIGURE_QUERIES, type FigureSource } from "./figure-sql.ts";
 import { FigureTotals, type GroupTotal } from "./figure-totals.ts";
@@ -30,6 +30,7 @@ export class FigureRowsRepository {
   ): Promise<FigureTotals> {
     const readRollup = createTotalReader(caller, filter, {});
     const groups = await caller.db.queryRows<GroupTotal>(sql`
+      ${buildTeamClause(caller)}
       SELECT '' AS key, sum(row_count)::bigint AS row_count, sum(value)::text AS total
       FROM (${buildFigureQuery({ caller, filter, readRollup }, query)}) figure HAVING count(*) > 0`);
     return new FigureTotals(groups);
@@ -55,6 +56,7 @@ export class FigureRowsRepository {
     const comparison = rawSql(datedBy === "instant" ? "<" : ">");
     const readRollup = createRowReader(caller, filter);
     return caller.db.queryRows(sql`
+      ${buildTeamClause(caller)}
       SELECT page.id, page.dated_at, trim_scale(page.value::numeric) AS value,
         (SELECT display_name FROM app_user WHERE id = page.owner_id) AS person_name, description.*
       FROM (

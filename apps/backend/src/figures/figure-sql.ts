@@ -30,8 +30,9 @@ function selectOpenValue(rows: Sql): Sql {
 // Multiplying by 0.01 is exact, while PostgreSQL rounds the result of a division.
 function selectWeightedValue(rows: Sql): Sql {
   return sql`
-    SELECT fact.id, dated_at, owner_id, stage_id, row_count, value * stage.percent * 0.01 AS value
-    FROM (${selectOpenValue(rows)}) fact JOIN stage ON stage.id = fact.stage_id`;
+    SELECT id, dated_at, owner_id, stage_id, row_count,
+      value * (SELECT percent FROM stage WHERE id = fact.stage_id) * 0.01 AS value
+    FROM (${selectOpenValue(rows)}) fact`;
 }
 
 /** An opportunity counts once per stage: by its first entry in the period. */
