@@ -17,13 +17,13 @@ type KpiCardProps = {
 };
 
 /** Smaller type keeps an exact amount whole in half the width of a phone. */
-function getValueVariant({ length }: string): "title" | "heading" | "strong" {
-  if (length <= 9) return "title";
-  return length <= 13 ? "heading" : "strong";
+function getValueVariant({ length }: string, isWide: boolean): "title" | "heading" | "strong" {
+  if (length <= (isWide ? 12 : 9)) return "title";
+  return length <= (isWide ? 17 : 14) ? "heading" : "strong";
 }
 
 export function KpiCard({ icon, label, value, detail, isAlert, onPress }: KpiCardProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, isWide } = useTheme();
   return (
     <Touchable
       aria-label={`${label}: ${value}${detail ? `, ${detail}` : ""}`}
@@ -37,7 +37,7 @@ export function KpiCard({ icon, label, value, detail, isAlert, onPress }: KpiCar
         </Text>
       </View>
       <View style={tw`min-h-8 justify-center`}>
-        <Text variant={getValueVariant(value)} color={isAlert ? "danger" : "main"}>
+        <Text variant={getValueVariant(value, isWide)} color={isAlert ? "danger" : "main"}>
           {value}
         </Text>
       </View>

@@ -1,6 +1,5 @@
 import { format } from "date-fns/format";
 import type { ReactNode } from "react";
-import { Grid } from "@/components/layout/Grid";
 import { Screen } from "@/components/layout/Screen";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { useSession } from "@/lib/session/account-context";
@@ -31,16 +30,14 @@ export function HomeScreen(): ReactNode {
       {home ? <HomeKpis home={home} /> : <QueryFallback query={query} />}
       <TodayEventsCard />
       {home && <HomeCharts home={home} />}
-      <Grid wideColumns={2}>
-        {home && (
-          <TargetProgressCard
-            title="Targets this month"
-            progress={home.thisMonth}
-            filters={{ period: "month" }}
-          />
-        )}
-        <AttentionCard />
-      </Grid>
+      {home && (
+        <TargetProgressCard
+          title="Targets this month"
+          progress={home.thisMonth}
+          filters={{ period: "month" }}
+        />
+      )}
+      <AttentionCard />
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ function ProgressRow({ label, detail, share, onPress }: ProgressRowProps): React
     <Touchable
       aria-label={`${label} target: ${detail}, ${formatShare(share)}`}
       onPress={onPress}
-      style={tw`min-h-11 gap-1.5`}
+      style={tw`min-h-11 grow basis-64 gap-1.5`}
     >
       <View style={tw`flex-row justify-between gap-3`}>
         <Text color="main">{label}</Text>
@@ -71,27 +71,30 @@ export function TargetProgressCard({
         )
       }
     >
-      {wonTarget === null && visitTarget === null && (
+      {wonTarget === null && visitTarget === null ? (
         <EmptyState
           message="No targets set."
           detail="Managers set monthly targets for won value and visits."
         />
-      )}
-      {wonTarget !== null && (
-        <ProgressRow
-          label="Won value"
-          detail={`${formatMoney(wonValue, currency)} of ${formatMoney(wonTarget, currency)}`}
-          share={getTargetShare(wonValue, wonTarget)}
-          onPress={() => openFigure("wonValue", filters)}
-        />
-      )}
-      {visitTarget !== null && (
-        <ProgressRow
-          label="Visits"
-          detail={`${formatNumber(visits)} of ${formatNumber(visitTarget)}`}
-          share={getTargetShare(visits, visitTarget)}
-          onPress={() => openFigure("visits", filters)}
-        />
+      ) : (
+        <View style={tw`flex-row flex-wrap gap-x-8 gap-y-3`}>
+          {wonTarget !== null && (
+            <ProgressRow
+              label="Won value"
+              detail={`${formatMoney(wonValue, currency)} of ${formatMoney(wonTarget, currency)}`}
+              share={getTargetShare(wonValue, wonTarget)}
+              onPress={() => openFigure("wonValue", filters)}
+            />
+          )}
+          {visitTarget !== null && (
+            <ProgressRow
+              label="Visits"
+              detail={`${formatNumber(visits)} of ${formatNumber(visitTarget)}`}
+              share={getTargetShare(visits, visitTarget)}
+              onPress={() => openFigure("visits", filters)}
+            />
+          )}
+        </View>
       )}
     </Card>
   );
