@@ -3,7 +3,11 @@ import type { Caller } from "../access/caller.ts";
 import type { PageRequest } from "../common/paging.ts";
 import { joinConditions, type Sql, sql } from "../database/sql.ts";
 import type { StageDto } from "../stages/dto/stage.dto.ts";
-import { buildClosedCardCondition, buildOpenCardCondition } from "./board-conditions.ts";
+import {
+  buildClosedCardCondition,
+  buildOpenCardCondition,
+  buildOwnerCondition,
+} from "./board-conditions.ts";
 import type { BoardColumnDto, BoardFiltersDto } from "./dto/board.dto.ts";
 import type { OpportunityCardDto } from "./dto/opportunity.dto.ts";
 import { buildCardColumns } from "./opportunity-columns.ts";
@@ -47,6 +51,22 @@ function buildCardsQuery(caller: Caller, stageCondition: Sql, pageIds: Sql): Sql
     WHERE ${stageCondition} ORDER BY page.position`;
 }
 
+/** The count and amount of stage `s` per currency, from the rollups unless a flag needs the rows. */
+function buildOpenSums(caller: Caller, filters: BoardFiltersDto): Sql {
+  if (filters.flag) {
+    return sql`SELECT o.currency, count(*), sum(o.amount) AS amount FROM opportunity o
+      WHERE o.stage_id = s.id AND ${buildOpenCardCondition(caller, filters)} GROUP BY o.currency`;
+  }
+  const monthStart = filters.closeMonth && `${filters.closeMonth}-01`;
+  const condition = joinConditions([
+    buildOwnerCondition(caller, filters),
+    monthStart && sql`o.month = ${monthStart}`,
+  ]);
+  return sql`SELECT o.currency, sum(o.row_count) AS count, sum(o.quantity) AS amount
+    FROM ${monthStart ? sql`forecast_total` : sql`pipeline_total`} o
+    WHERE o.stage_id = s.id AND ${condition} GROUP BY o.currency`;
+}
+
 @Injectable()
 export class BoardRepository {
   listColumnTotals(caller: Caller, filters: BoardFiltersDto): Promise<ColumnTotal[]> {
@@ -54,10 +74,8 @@ export class BoardRepository {
       SELECT s.id AS stage_id, s.name, s.percent, s.kind,
         coalesce(sum(part.count), 0)::bigint AS count, round(coalesce(sum(part.value), 0), 2) AS total
       FROM stage s LEFT JOIN LATERAL (
-        SELECT o.count, ${buildOpenValue()} AS value FROM (
-          SELECT o.currency, count(*), sum(o.amount) AS amount FROM opportunity o
-          WHERE s.kind = 'open' AND o.stage_id = s.id AND ${buildOpenCardCondition(caller, filters)}
-          GROUP BY o.currency) o
+        SELECT o.count, ${buildOpenValue()} AS value FROM (${buildOpenSums(caller, filters)}) o
+        WHERE s.kind = 'open'
         UNION ALL
         SELECT count(*), sum(${buildClosedValue()}) FROM opportunity o
         WHERE s.kind <> 'open' AND o.stage_id = s.id AND ${buildClosedCardCondition(caller, filters)}

@@ -14,15 +14,21 @@ export function buildClosedValue(): Sql {
   return sql`(o.amount * o.closed_rate)`;
 }
 
+function buildDaysSince(caller: Caller, timestamp: Sql): Sql {
+  return sql`(${caller.today}::date - (${timestamp} AT TIME ZONE ${caller.timeZone})::date)`;
+}
+
 /** Calendar days since the last stage move or the last visit to the customer, whichever is later. */
 export function buildIdleDays(caller: Caller): Sql {
-  return sql`(${caller.today}::date
-    - (greatest(o.stage_entered_at, c.last_visit_at) AT TIME ZONE ${caller.timeZone})::date)`;
+  return buildDaysSince(caller, sql`greatest(o.stage_entered_at, c.last_visit_at)`);
 }
 
 /** False in a stage without quiet days, which includes Won and Lost. */
 export function buildQuietCondition(caller: Caller): Sql {
-  return sql`(s.quiet_days IS NOT NULL AND ${buildIdleDays(caller)} >= s.quiet_days)`;
+  // The last test implies the second, which lets PostgreSQL skip the customer of a recent move.
+  return sql`(s.quiet_days IS NOT NULL
+    AND ${buildDaysSince(caller, sql`o.stage_entered_at`)} >= s.quiet_days
+    AND ${buildIdleDays(caller)} >= s.quiet_days)`;
 }
 
 export function buildPastCloseCondition(caller: Caller): Sql {
