@@ -11,8 +11,8 @@ import { showToast } from "@/components/overlays/feedback";
 import { useTheme } from "@/components/theme/use-theme";
 import { useIsOnline } from "@/lib/offline/connectivity";
 import type { BoardDrag } from "./board-drag";
-import { createCardGesture, DRAG_DELAY_MS } from "./card-gesture";
 import { CARD_MARGIN, CardContent } from "./CardContent";
+import { DRAG_DELAY_MS, useCardGesture } from "./use-card-gesture";
 
 // A long press cancels the tap. It must come first, or a browser would open the card on a drop.
 const LONG_PRESS_DELAY_MS = DRAG_DELAY_MS - 60;
@@ -37,15 +37,7 @@ export const DraggableCard = memo(function DraggableCard({
     draggedCard.subscribe,
     () => draggedCard.getValue()?.id === card.id,
   );
-  const gesture = createCardGesture(drag, cardRef, {
-    onStart: () => draggedCard.setValue(card),
-    onEnd: (columnIndex) => {
-      // A refresh during the drag can recycle this component for another card.
-      const droppedCard = draggedCard.getValue();
-      draggedCard.setValue(undefined);
-      if (droppedCard && columnIndex >= 0) onMove(droppedCard, columnIndex);
-    },
-  }).enabled(isOnline);
+  const gesture = useCardGesture({ card, cardRef, drag, onDrop: onMove }).enabled(isOnline);
 
   return (
     <View style={[tw`py-1`, { paddingHorizontal: CARD_MARGIN }]}>
