@@ -20,10 +20,12 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join("")}]`, "g");
 // Latin, Greek and Cyrillic accents, and the optional vowel marks of Hebrew and Arabic.
 const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]/g;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const NUMBER_PUNCTUATION = /[().+/\u2010-\u2015-]/g;
 
 /** Removes differences of letter case, accents and character width. */
 export function foldText(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize("NFKD")
     .toLowerCase()

@@ -193,3 +193,14 @@ test("a name that two customers share is refused, not guessed", async () => {
   const { problems } = await runImport(manager, "contacts", "Name,Company\nJo,Acme");
   assert.match(problems[0].message, /More than one customer/);
 });
+
+test("a character that the source had already lost is imported with a note", async () => {
+  const { manager } = await server.createCompany();
+  const { created, notes } = await runImport(
+    manager,
+    "customers",
+    "Name,Notes\nAcme,It\ufffds big",
+  );
+  assert.equal(created, 1);
+  assert.match(notes[0].message, /^Key notes: some characters were already lost/);
+});

@@ -1,15 +1,15 @@
-import { foldText } from "@roundbook/domain/search";
 import type { StageKind } from "@roundbook/domain/stages";
 import { InvalidFieldsError, requireFound } from "../../common/api-error.ts";
 import type { ValueChoiceDto } from "../dto/import-request.dto.ts";
 import { refuseRow } from "../values/row-error.ts";
 import type { Row } from "../values/row.ts";
+import { foldKeyword } from "../values/texts.ts";
 
 type Stage = { id: string; name: string; kind: StageKind };
 
 /** "Won", "Closed Won", "closedwon", "7 - Closed-Lost to Competition", but not "Almost won". */
 function findOutcome(text: string): StageKind | undefined {
-  return /^[\d\W_]*(?:closed[\W_]*)?(won|lost)\b/.exec(foldText(text))?.[1] as
+  return /^[\d\W_]*(?:closed[\W_]*)?(won|lost)\b/.exec(foldKeyword(text))?.[1] as
     StageKind | undefined;
 }
 
@@ -22,7 +22,7 @@ export class StageResolver {
     private readonly stages: readonly Stage[],
     choices: readonly ValueChoiceDto[] = [],
   ) {
-    this.stagesByName = new Map(stages.map((stage) => [foldText(stage.name), stage]));
+    this.stagesByName = new Map(stages.map((stage) => [foldKeyword(stage.name), stage]));
     this.choicesByValue = new Map(choices.map(({ value, id }) => [value, id]));
     if (choices.some(({ id }) => !this.getStage(id))) {
       throw new InvalidFieldsError({ mapping: "A chosen stage no longer exists" });
@@ -34,13 +34,13 @@ export class StageResolver {
   }
 
   findByName(name: string): Stage | undefined {
-    return this.stagesByName.get(foldText(name)) ?? this.findByKind(findOutcome(name));
+    return this.stagesByName.get(foldKeyword(name)) ?? this.findByKind(findOutcome(name));
   }
 
   /** A status of won or lost overrides the stage, in which Pipedrive keeps the last open one. */
   chooseStage(row: Row, storedStageId: string | undefined): Stage {
     const status = row.getChoice("status") ?? "";
-    if (foldText(status) === "deleted") refuseRow("This opportunity was deleted in its source");
+    if (foldKeyword(status) === "deleted") refuseRow("This opportunity was deleted in its source");
     const name = row.getChoice("stage") ?? "";
     const named =
       this.findByKind(findOutcome(status)) ??

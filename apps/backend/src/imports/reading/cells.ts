@@ -11,7 +11,8 @@ export type SourceRow = {
   problem?: string;
 };
 
-export const REPLACEMENT_CHARACTER = "\ufffd";
+/** Stands for a NUL inside a text, which PostgreSQL cannot store. */
+export const NUL_SYMBOL = "\u2400";
 
 const PLAIN_ASCII = /^[ -~]*$/;
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n\0]|[\u200b\ufeff]/gu;
@@ -25,7 +26,7 @@ export function cleanText(text: string): string {
     .replace(/\r\n?/g, "\n")
     .replace(/[\u00a0\u202f]/g, " ")
     .replace(INVISIBLE_CHARACTERS, "")
-    .replace(/\0+(.?)/gs, (_match, next: string) => next && REPLACEMENT_CHARACTER + next)
+    .replace(/\0+(.?)/gs, (_match, next: string) => next && NUL_SYMBOL + next)
     .trim();
 }
 

@@ -5,26 +5,27 @@ import type { UserDirectory } from "../lookups/user-directory.ts";
 import type { UserRecord } from "../records/records.ts";
 import { refuseRow } from "../values/row-error.ts";
 import type { Row } from "../values/row.ts";
+import { foldKeyword } from "../values/texts.ts";
 import type { KindRules, RowTarget } from "./kind-rules.ts";
 
 const ROLE_PATTERNS: [Role, RegExp][] = [
-  ["sales", /^(sales ?(person|rep|representative)?|rep|(standard )?user)$/i],
-  ["manager", /^(sales )?manager$/i],
-  ["admin", /^(company |system )?admin(istrator)?$/i],
+  ["sales", /^(sales ?(person|rep|representative)?|rep|(standard )?user)$/],
+  ["manager", /^(sales )?manager$/],
+  ["admin", /^(company |system )?admin(istrator)?$/],
 ];
 
 function readRole(row: Row): Role | undefined {
   const text = row.getChoice("role");
   if (!text) return undefined;
-  const [role] = ROLE_PATTERNS.find(([, pattern]) => pattern.test(text)) ?? [];
+  const [role] = ROLE_PATTERNS.find(([, pattern]) => pattern.test(foldKeyword(text))) ?? [];
   return role ?? refuseRow(`Role “${text}” must be Salesperson, Manager or Administrator`);
 }
 
 function readActive(row: Row): boolean | undefined {
   const text = row.getChoice("active");
   if (!text) return undefined;
-  if (/^(yes|y|true|1|active)$/i.test(text)) return true;
-  if (/^(no|n|false|0|inactive|deactivated|disabled)$/i.test(text)) return false;
+  if (/^(yes|y|true|1|active)$/.test(foldKeyword(text))) return true;
+  if (/^(no|n|false|0|inactive|deactivated|disabled)$/.test(foldKeyword(text))) return false;
   return refuseRow(`Active “${text}” must be Yes or No`);
 }
 

@@ -14,6 +14,7 @@ export type Layout = Partial<Record<ImportField, number[]>>;
 
 const MAX_SOURCE_ID_LENGTH = 200;
 const MAX_CHOICE_LENGTH = 200;
+const REPLACEMENT_CHARACTER = "\ufffd";
 
 /** A row's values by field. A getter returns undefined for an empty cell, and refuses a bad one. */
 export class Row {
@@ -40,6 +41,10 @@ export class Row {
     const cells = this.listCells(field);
     if (cells.length === 0) return undefined;
     const text = combineTexts(field, cells.map(String));
+    if (text.includes(REPLACEMENT_CHARACTER)) {
+      const label = IMPORT_FIELD_LABELS[field];
+      this.notes.add(`${label}: some characters were already lost in the file, and show as \ufffd`);
+    }
     const problem = findDamage(field, text) ?? (rule && validateText(rule, text));
     return problem ? refuseRow(problem) : text;
   }

@@ -1,5 +1,6 @@
 import { IMPORT_FIELD_LABELS, type ImportField } from "@roundbook/domain/import-fields";
-import { REPLACEMENT_CHARACTER } from "../reading/cells.ts";
+import { foldText } from "@roundbook/domain/search";
+import { NUL_SYMBOL } from "../reading/cells.ts";
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!)$/;
 const EXPONENT_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
@@ -30,12 +31,17 @@ export function combineTexts(field: ImportField, [first = "", ...others]: string
 /** Returns the error message for a value that another program has already destroyed. */
 export function findDamage(field: ImportField, text: string): string | undefined {
   const label = IMPORT_FIELD_LABELS[field];
-  if (text.includes(REPLACEMENT_CHARACTER)) return `${label} has an unreadable character`;
+  if (text.includes(NUL_SYMBOL)) return `${label} has an unreadable character. Check the encoding.`;
   if (SPREADSHEET_ERROR.test(text)) return `${label} holds the spreadsheet error ${text}`;
   if (EXPONENT_NOTATION.test(text) && DIGIT_FIELDS.includes(field)) {
     return `${label} “${text}” was rounded by a spreadsheet. Format its column as text and save again.`;
   }
   return undefined;
+}
+
+/** The form in which a stage, a status or a role is compared. */
+export function foldKeyword(text: string): string {
+  return foldText(text).replace(/\.$/, "");
 }
 
 /** Splits at commas, semicolons, bars and line breaks, except inside quotation marks. */
