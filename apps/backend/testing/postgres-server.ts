@@ -43,7 +43,7 @@ export async function queryDatabase<Row extends QueryResultRow>(
 }
 
 /** Throws when the database exists but was not created by this module. */
-async function hasOwnDatabase(databaseName: string): Promise<boolean> {
+export async function hasOwnDatabase(databaseName: string): Promise<boolean> {
   const [existing] = await queryDatabase<{ comment: string | null }>(
     getServerUrl(),
     "SELECT shobj_description(oid, 'pg_database') AS comment FROM pg_database WHERE datname = $1",
@@ -57,20 +57,26 @@ async function hasOwnDatabase(databaseName: string): Promise<boolean> {
   return existing !== undefined;
 }
 
+async function createDatabase(databaseName: string, options: string): Promise<void> {
+  const identifier = escapeIdentifier(databaseName);
+  await queryDatabase(getServerUrl(), `CREATE DATABASE ${identifier} ${options}`);
+  await queryDatabase(
+    getServerUrl(),
+    `COMMENT ON DATABASE ${identifier} IS ${escapeLiteral(OWNERSHIP_COMMENT)}`,
+  );
+}
+
 /** Creates the database if it is missing, and returns its URL. */
 export async function ensureDatabase(databaseName: string): Promise<string> {
   if (!(await hasOwnDatabase(databaseName))) {
-    const identifier = escapeIdentifier(databaseName);
-    await queryDatabase(
-      getServerUrl(),
-      `CREATE DATABASE ${identifier} ENCODING 'UTF8' TEMPLATE template0`,
-    );
-    await queryDatabase(
-      getServerUrl(),
-      `COMMENT ON DATABASE ${identifier} IS ${escapeLiteral(OWNERSHIP_COMMENT)}`,
-    );
+    await createDatabase(databaseName, "ENCODING 'UTF8' TEMPLATE template0");
   }
   return getDatabaseUrl(databaseName);
+}
+
+/** `sourceName` must have no open connection. */
+export async function copyDatabase(sourceName: string, targetName: string): Promise<void> {
+  await createDatabase(targetName, `TEMPLATE ${escapeIdentifier(sourceName)} STRATEGY file_copy`);
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {

@@ -1,25 +1,20 @@
 import { randomUUID } from "node:crypto";
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { ApiClient } from "../../../apps/backend/testing/api-client.ts";
 import { waitUntil } from "../../../apps/backend/testing/wait-until.ts";
+import { type EntryPointName, getEntryPointArguments } from "./entry-points.ts";
 import { PostgresCluster } from "./postgres-cluster.ts";
-import { findFreePort, REPOSITORY_ROOT, TestProcess } from "./processes.ts";
-
-const { scripts } = JSON.parse(readFileSync(join(REPOSITORY_ROOT, "package.json"), "utf8"));
-const NODE_FLAGS: string[] = scripts.start.match(/--\S+/g);
+import { findFreePort, TestProcess } from "./processes.ts";
 
 export type Login = { companyCode: string; account: string; password: string };
 
 /** Runs an entry point of the built server with `environment` and nothing else. */
 export function spawnEntryPoint(
-  name: "main" | "migrate" | "operator",
+  name: EntryPointName,
   environment: NodeJS.ProcessEnv,
   commandArguments: string[] = [],
   input?: string,
 ): TestProcess {
-  const script = join(REPOSITORY_ROOT, "apps/backend/dist", `${name}.js`);
-  return new TestProcess(process.execPath, [...NODE_FLAGS, script, ...commandArguments], {
+  return new TestProcess(process.execPath, [...getEntryPointArguments(name), ...commandArguments], {
     env: environment,
     input,
   });
