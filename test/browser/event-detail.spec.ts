@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createContact, createCustomer } from "../../apps/backend/testing/customer-fixtures.ts";
-import { buildEventSpan, createEvent } from "../../apps/backend/testing/event-fixtures.ts";
+import {
+  buildEventSpan,
+  createEvent,
+  updateEvent,
+} from "../../apps/backend/testing/event-fixtures.ts";
 import { createOpportunity } from "../../apps/backend/testing/opportunity-fixtures.ts";
 import { createVisit } from "../../apps/backend/testing/visit-fixtures.ts";
 import { assertAccessible } from "./support/accessibility.ts";
@@ -29,7 +33,7 @@ async function createSharedVisit(hourOffset) {
     inviteeIds: [guest.id, engineer.id],
     ...buildEventSpan(hourOffset),
   });
-  return { ...company, path: `/events/${event.id}` };
+  return { ...company, event, path: `/events/${event.id}` };
 }
 
 test("the organizer marks attendance once the event has started", async (t) => {
@@ -68,4 +72,13 @@ test("a cancellation reaches an invitee's open screen", async (t) => {
   await pressButton(page, "Cancel event");
   await waitForText(guestPage, "This event was cancelled");
   assert.equal(await findButton(guestPage, "Accept Site survey").count(), 0);
+});
+
+test("an event opened from a list closes to an invitee who is removed", async (t) => {
+  const { owner, guest, event } = await createSharedVisit(24);
+  const page = await openPage(t, guest, `/schedule?date=${event.startAt.slice(0, 10)}`);
+  await pressButton(page, /^Site survey/);
+  await waitForText(page, "Dana Buyer");
+  await updateEvent(owner, event, { inviteeIds: [] });
+  await waitForText(page, "This record does not exist, or you no longer have access to it");
 });

@@ -29,7 +29,7 @@ export const EVENT_RULES = {
   location: { label: "Location", maxLength: 500 },
 } satisfies Record<string, TextRule>;
 
-/** A half-open interval of ISO timestamps. */
+/** A half-open interval. Both timestamps are in toISOString() form, so they compare as strings. */
 export type TimeSpan = { startAt: string; endAt: string };
 
 /** Returns the error message for `endAt`, or undefined when the span is valid. */
@@ -41,7 +41,7 @@ export function validateEventSpan({ startAt, endAt }: TimeSpan): string | undefi
 }
 
 export function hasOverlap(a: TimeSpan, b: TimeSpan): boolean {
-  return Date.parse(a.startAt) < Date.parse(b.endAt) && Date.parse(b.startAt) < Date.parse(a.endAt);
+  return a.startAt < b.endAt && b.startAt < a.endAt;
 }
 
 export function isAttendanceStatus(status: AttendeeStatus | null | undefined): boolean {

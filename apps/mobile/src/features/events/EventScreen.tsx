@@ -11,6 +11,7 @@ import { useTheme } from "@/components/theme/use-theme";
 import { useSession } from "@/lib/session/account-context";
 import { EventBrief } from "../brief/EventBrief";
 import { EventWorkLogs } from "../work-logs/EventWorkLogs";
+import { useHasNewLogDraft } from "../work-logs/work-log-drafts";
 import { AttendeesCard } from "./AttendeesCard";
 import { EventMenu } from "./EventMenu";
 import { useEventQuery } from "./event-queries";
@@ -23,6 +24,7 @@ export function EventScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { user } = useSession();
   const { query, event } = useEventQuery(id);
+  const hasLogDraft = useHasNewLogDraft(id);
   if (!event) {
     return (
       <Screen title="Event" backTo="/schedule">
@@ -31,7 +33,10 @@ export function EventScreen(): ReactNode {
     );
   }
 
-  const canLog = event.workLogId !== null || (!event.cancelledAt && isParticipant(event, user.id));
+  const canLog =
+    event.workLogId !== null ||
+    hasLogDraft ||
+    (!event.cancelledAt && isParticipant(event, user.id));
   const hasBrief = event.customerId !== null && !event.cancelledAt;
   const footer = canLog && (
     <Button

@@ -1,14 +1,16 @@
 import type { EventDto } from "@roundbook/backend/events/dto/event.dto";
 import type { DateRange } from "@roundbook/domain/dates";
 import { hasOverlap } from "@roundbook/domain/events";
-import { type QueryClient, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { isFuture } from "date-fns/isFuture";
+import { hasErrorCode } from "@/lib/api/api-error";
 import { eventsApi } from "@/lib/api/resources/events";
 import { useApiQuery } from "@/lib/api/use-api-query";
 import type { WithSyncStatus } from "@/lib/offline/pending-records";
 import { usePendingList, usePendingRecord, useUnsentItems } from "@/lib/offline/use-outbox";
 import { useSession } from "@/lib/session/account-context";
 import { getFetchRange } from "../schedule/schedule-ranges";
+import { EVENT_LISTS_KEY, findListedEvent, removeListedEvent } from "./event-list-cache";
 import { getAttendeeStatus } from "./event-status";
 import { toLocalSpan } from "./event-times";
 
@@ -18,24 +20,6 @@ export type EventsResult = {
   query: UseQueryResult<EventDto[]>;
   events: PendingEvent[] | undefined;
 };
-
-/** The prefix of every query whose data is a list of events. */
-const EVENT_LISTS_KEY = ["events"];
-
-/** The newest copy of an event in any cached list. Lists and the detail share one DTO. */
-function findListedEvent(
-  queryClient: QueryClient,
-  id: string,
-): { event: EventDto; fetchedAt: number } | undefined {
-  const copies = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: EVENT_LISTS_KEY })
-    .flatMap(({ state }) => {
-      const event = (state.data as EventDto[] | undefined)?.find((item) => item.id === id);
-      return event ? [{ event, fetchedAt: state.dataUpdatedAt }] : [];
-    });
-  return copies.sort((a, b) => b.fetchedAt - a.fetchedAt)[0];
-}
 
 /** The list with queued writes applied, which can move an event into it or out of it. */
 function usePendingEvents(
@@ -56,6 +40,7 @@ function usePendingEvents(
   return { query, events: data || events?.length ? events : undefined };
 }
 
+/** Shows a list's copy while that is newer, so a listed event opens at once, and offline. */
 export function useEventQuery(id: string): {
   query: UseQueryResult<EventDto>;
   event: PendingEvent | undefined;
@@ -63,11 +48,18 @@ export function useEventQuery(id: string): {
   const queryClient = useQueryClient();
   const query = useApiQuery<EventDto>({
     queryKey: ["event", id],
-    queryFn: () => eventsApi.getEvent(id),
-    initialData: () => findListedEvent(queryClient, id)?.event,
-    initialDataUpdatedAt: () => findListedEvent(queryClient, id)?.fetchedAt,
+    queryFn: () =>
+      eventsApi.getEvent(id).catch((error: unknown) => {
+        if (hasErrorCode(error, "not_found")) removeListedEvent(queryClient, id);
+        throw error;
+      }),
   });
-  return { query, event: usePendingRecord("event", id, query) };
+  const listed = findListedEvent(queryClient, id);
+  const newest =
+    listed && listed.fetchedAt > query.dataUpdatedAt
+      ? { data: listed.event, dataUpdatedAt: listed.fetchedAt }
+      : query;
+  return { query, event: usePendingRecord("event", id, newest) };
 }
 
 /**
