@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import CalendarPlusIcon from "lucide-react-native/icons/calendar-plus";
 import CopyIcon from "lucide-react-native/icons/copy";
 import type { ReactNode } from "react";
@@ -7,15 +6,11 @@ import { Button } from "@/components/controls/Button";
 import { Text } from "@/components/display/Text";
 import { showToast } from "@/components/overlays/feedback";
 import { useTheme } from "@/components/theme/use-theme";
+import { copyText } from "@/lib/platform/clipboard";
 import { useServices } from "@/lib/services";
 
 // Android's calendar has no handler for webcal links.
 const CAN_OPEN_SUBSCRIPTION = Platform.OS !== "android";
-
-async function copyAddress(url: string): Promise<void> {
-  if (await setStringAsync(url)) showToast("Address copied");
-  else showToast("Select the address and copy it", { isError: true });
-}
 
 function openSubscription(url: string): Promise<unknown> {
   return Linking.openURL(url.replace(/^https?:/, "webcal:")).catch(() =>
@@ -42,7 +37,7 @@ export function NewAddressPanel({ path }: { path: string }): ReactNode {
           variant={CAN_OPEN_SUBSCRIPTION ? "secondary" : "primary"}
           icon={CopyIcon}
           label="Copy address"
-          onPress={() => copyAddress(url)}
+          onPress={() => copyText(url, "Address copied")}
           style={tw`flex-1`}
         />
         {CAN_OPEN_SUBSCRIPTION && (
