@@ -96,3 +96,11 @@ test("an organizer who has lost the customer edits the event without detaching i
   assert.equal((await updateEvent(owner, event, { title: "Last visit" })).customerId, null);
   assert.equal((await manager.get(`/events/${event.id}`)).customerId, customerId);
 });
+
+test("an opportunity's owner who cannot see its customer can send the event back unchanged", async () => {
+  const { id: customerId } = await createCustomer(owner);
+  const { id: opportunityId } = await createOpportunity(owner, customerId);
+  await manager.post(`/customers/${customerId}/assign`, { ownerId: colleague.id });
+  const event = await createEvent(owner, { opportunityId });
+  assert.deepEqual(await owner.patch(`/events/${event.id}`, event), event);
+});
