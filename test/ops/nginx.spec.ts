@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { test } from "node:test";
 import { ERROR_MESSAGES } from "@roundbook/domain/errors";
 import { io } from "socket.io-client";
+import { buildImportForm } from "../../apps/backend/testing/import-fixtures.ts";
 import { waitUntil } from "../../apps/backend/testing/wait-until.ts";
 import { createCompany, createMigratedCluster, ServerProcess } from "./support/deployment.ts";
 import { startNginx } from "./support/nginx.ts";
@@ -17,9 +18,7 @@ const nginx = await startNginx(server.url);
 
 /** Sent without a token: the server's 401 shows that the upload passed nginx. */
 function uploadFile(byteCount: number) {
-  const body = new FormData();
-  body.set("kind", "customers");
-  body.set("file", new Blob([Buffer.alloc(byteCount, "a")]), "customers.csv");
+  const body = buildImportForm("customers", Buffer.alloc(byteCount, "a"));
   return nginx.sendRequest("/imports", { method: "POST", body });
 }
 
