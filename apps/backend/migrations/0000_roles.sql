@@ -8,6 +8,9 @@ BEGIN
     RAISE 'Roundbook needs PostgreSQL 15 or later and a UTF8 database, got % and %',
       current_setting('server_version'), getdatabaseencoding();
   END IF;
+  IF to_regcollation('"und-x-icu"') IS NULL THEN
+    RAISE 'Roundbook needs a PostgreSQL server that was built with ICU';
+  END IF;
 END $$;
 
 -- roundbook_app runs every request and sees one company. roundbook_system owns the few functions
