@@ -22,7 +22,10 @@ function findMarkers(build: string) {
 }
 
 test("the search finds the stand-ins in the export of the dev entry", () => {
-  assert.notDeepEqual(findMarkers(readBuild(["dev/mobile/dist"])), []);
+  const foundMarkers = findMarkers(readBuild(["dev/mobile/dist"]));
+  for (const expected of ["socketPushChannel", "getDevServerUrl"]) {
+    assert.ok(foundMarkers.includes(expected), expected);
+  }
 });
 
 for (const [buildName, directories] of Object.entries(BUILD_DIRECTORIES)) {
@@ -32,6 +35,7 @@ for (const [buildName, directories] of Object.entries(BUILD_DIRECTORIES)) {
       build.includes(ERROR_MESSAGES.company_not_found),
       "the build's strings are searchable",
     );
+    assert.ok(build.includes("ERROR_MESSAGES"), "the build's exported names are searchable");
     assert.deepEqual(findMarkers(build), []);
   });
 }

@@ -30,11 +30,16 @@ function listStringLiterals(source: string): string[] {
   return literals;
 }
 
-/** The strings of `directory` that the product's source lacks. Unlike names, they survive minifying. */
+function listExportedNames(source: string): string[] {
+  return source.match(/(?<=^export (async function|function|const|class) )\w{12,}/gm) ?? [];
+}
+
+/** The strings and exported names of `directory` that the product lacks. Minifying keeps both. */
 export function listMarkers(directory: string): string[] {
   const productSource = SOURCE_DIRECTORIES.flatMap((path) => readFiles(path, SOURCE_FILE)).join("");
-  const literals = new Set(readFiles(directory, SOURCE_FILE).flatMap(listStringLiterals));
-  return [...literals].filter(
-    (text) => DISTINCTIVE_TEXT.test(text) && !productSource.includes(text),
-  );
+  const candidates = readFiles(directory, SOURCE_FILE).flatMap((source) => [
+    ...listStringLiterals(source).filter((text) => DISTINCTIVE_TEXT.test(text)),
+    ...listExportedNames(source),
+  ]);
+  return [...new Set(candidates)].filter((text) => !productSource.includes(text));
 }
