@@ -21,9 +21,10 @@ export function buildOpenCardCondition(caller: Caller, filters: BoardFiltersDto)
     buildOwnerCondition(caller, filters),
     month && sql`o.expected_close BETWEEN ${month.from} AND ${month.to}`,
     filters.flag === "pastClose" && buildPastCloseCondition(caller),
+    // A scalar subquery, because a join would read the customer of every open opportunity.
     filters.flag === "quiet" &&
-      sql`EXISTS (SELECT FROM stage s, customer c
-        WHERE s.id = o.stage_id AND c.id = o.customer_id AND ${buildQuietCondition(caller)})`,
+      sql`EXISTS (SELECT FROM stage s WHERE s.id = o.stage_id AND (
+        SELECT true FROM customer c WHERE c.id = o.customer_id AND ${buildQuietCondition(caller)}))`,
   ]);
 }
 
