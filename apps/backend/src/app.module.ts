@@ -25,6 +25,7 @@ import { ProfileModule } from "./profile/profile.module.ts";
 import { RealtimeModule } from "./realtime/realtime.module.ts";
 import type { Settings } from "./settings.ts";
 import { StagesModule } from "./stages/stages.module.ts";
+import { SyncModule } from "./sync/sync.module.ts";
 import { TargetsModule } from "./targets/targets.module.ts";
 import { UsersModule } from "./users/users.module.ts";
 import { VisitsModule } from "./visits/visits.module.ts";
@@ -55,6 +56,7 @@ import { WorkLogsModule } from "./work-logs/work-logs.module.ts";
     ProfileModule,
     RealtimeModule,
     StagesModule,
+    SyncModule,
     TargetsModule,
     UsersModule,
     VisitsModule,

@@ -24,12 +24,12 @@ export type ScheduleFilter = {
 };
 
 /** No event that is still running at `instant` started before this. */
-function getEarliestStart(instant: Date): Date {
+export function getEarliestStart(instant: Date): Date {
   return new Date(instant.getTime() - MAX_EVENT_DURATION_MS);
 }
 
 /** Selects an EventDto for each row of `source`. The LIMITs keep the joins as lookups by key. */
-function buildEventSelect(caller: Caller, source: Sql): Sql {
+export function buildEventSelect(caller: Caller, source: Sql): Sql {
   return sql`
     SELECT e.id, e.organizer_id, e.title, e.type, e.start_at, e.end_at, e.location, e.cancelled_at,
       e.updated_at, c.id AS customer_id, c.name AS customer_name,

@@ -3,7 +3,7 @@ import type { Caller } from "../access/caller.ts";
 import { buildAssignments, preparedSql, sql } from "../database/sql.ts";
 import type { CreateGroupDto, GroupDto, UpdateGroupDto } from "./dto/group.dto.ts";
 
-const GROUP_COLUMNS = sql`id, company_id, name, sort_order, visit_interval_days, updated_at`;
+export const GROUP_COLUMNS = sql`id, company_id, name, sort_order, visit_interval_days, updated_at`;
 
 @Injectable()
 export class GroupsRepository {

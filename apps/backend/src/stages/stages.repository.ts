@@ -21,6 +21,23 @@ type NewStage = CreateStageDto & {
   createdBy?: string;
 };
 
+/** Selects StageDto rows. */
+export const STAGE_SELECT = sql`
+  SELECT s.id, s.company_id, s.name, s.percent, s.sort_order, s.kind, s.quiet_days, s.updated_at,
+    to_json(ARRAY(
+      SELECT json_build_object('id', f.id, 'stageId', f.stage_id, 'label', f.label,
+        'type', f.type, 'options', f.options, 'required', f.required, 'sortOrder', f.sort_order,
+        'updatedAt', ${formatJsonTimestamp("f.updated_at")})
+      FROM stage_field f WHERE f.stage_id = s.id AND f.deleted_at IS NULL
+      ORDER BY f.sort_order)) AS fields,
+    to_json(ARRAY(
+      SELECT json_build_object('id', t.id, 'stageId', t.stage_id, 'title', t.title,
+        'kind', t.kind, 'url', t.url, 'checklistItems', t.checklist_items,
+        'updatedAt', ${formatJsonTimestamp("t.updated_at")})
+      FROM stage_tool t WHERE t.stage_id = s.id AND t.deleted_at IS NULL
+      ORDER BY t.sort_order)) AS tools
+  FROM stage s WHERE s.deleted_at IS NULL`;
+
 @Injectable()
 export class StagesRepository {
   /** An advisory lock, because the ordering rules span rows, including ones not yet inserted. */
@@ -32,21 +49,7 @@ export class StagesRepository {
   }
 
   listStages(tenant: Tenant): Promise<StageDto[]> {
-    return tenant.db.queryRows(preparedSql`
-      SELECT s.id, s.company_id, s.name, s.percent, s.sort_order, s.kind, s.quiet_days, s.updated_at,
-        to_json(ARRAY(
-          SELECT json_build_object('id', f.id, 'stageId', f.stage_id, 'label', f.label,
-            'type', f.type, 'options', f.options, 'required', f.required, 'sortOrder', f.sort_order,
-            'updatedAt', ${formatJsonTimestamp("f.updated_at")})
-          FROM stage_field f WHERE f.stage_id = s.id AND f.deleted_at IS NULL
-          ORDER BY f.sort_order)) AS fields,
-        to_json(ARRAY(
-          SELECT json_build_object('id', t.id, 'stageId', t.stage_id, 'title', t.title,
-            'kind', t.kind, 'url', t.url, 'checklistItems', t.checklist_items,
-            'updatedAt', ${formatJsonTimestamp("t.updated_at")})
-          FROM stage_tool t WHERE t.stage_id = s.id AND t.deleted_at IS NULL
-          ORDER BY t.sort_order)) AS tools
-      FROM stage s WHERE s.deleted_at IS NULL ORDER BY s.sort_order`);
+    return tenant.db.queryRows(preparedSql`${STAGE_SELECT} ORDER BY s.sort_order`);
   }
 
   findAuthor(tenant: Tenant, id: string): Promise<{ createdBy: string | null } | undefined> {

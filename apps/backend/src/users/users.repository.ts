@@ -23,7 +23,7 @@ export type UserName = { id: string; displayName: string };
 
 export type UserSummary = UserName & { role: Role; active: boolean };
 
-function buildUserSelect(caller: Caller): Sql {
+export function buildUserSelect(caller: Caller): Sql {
   return sql`
     SELECT id, company_id, account, display_name, role, manager_id, active, updated_at,
       ${buildTeamCondition(caller, "id")} AS in_team
