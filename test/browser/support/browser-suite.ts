@@ -11,7 +11,8 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const WIDE_VIEWPORT = { width: 1280, height: 800 };
 
 // Chromium logs every refused or failed request, including those that a test provokes.
-const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_MESSAGE =
+  /^(Failed to load resource|WebSocket connection to|Service Worker registration blocked)/;
 
 function buildSignedInState(origin: string, user: TestUser) {
   const { token, ...session } = user.session;
@@ -40,6 +41,7 @@ export async function startBrowserSuite() {
       viewport: PHONE_VIEWPORT,
       locale: "en-US",
       timezoneId: "UTC",
+      serviceWorkers: "block",
       storageState: user && buildSignedInState(server.url, user),
       ...options,
     });
