@@ -7,7 +7,10 @@ import { rawSql, type Sql, sql } from "../database/sql.ts";
 import { buildEventSelect } from "../events/schedule.repository.ts";
 import { buildFollowUpSelect } from "../follow-ups/follow-up-sql.ts";
 import { GROUP_COLUMNS } from "../groups/groups.repository.ts";
-import { buildOpportunityColumns, OPPORTUNITY_JOINS } from "../opportunities/opportunity-columns.ts";
+import {
+  buildOpportunityColumns,
+  OPPORTUNITY_JOINS,
+} from "../opportunities/opportunity-columns.ts";
 import { STAGE_SELECT } from "../stages/stages.repository.ts";
 import { buildUserSelect } from "../users/users.repository.ts";
 import { buildVisitSelect } from "../visits/visit-sql.ts";

@@ -13,20 +13,29 @@ export class SyncController {
 
   @Get()
   @ApiOkResponse({ type: ManifestDto })
-  getManifest(@CurrentCaller() caller: Caller, @Query() query: ManifestQueryDto): Promise<ManifestDto> {
+  getManifest(
+    @CurrentCaller() caller: Caller,
+    @Query() query: ManifestQueryDto,
+  ): Promise<ManifestDto> {
     return this.sync.getManifest(caller, query.digest);
   }
 
   @Get("buckets")
   @ApiOkResponse({ type: BucketPageDto })
-  listBuckets(@CurrentCaller() caller: Caller, @Query() query: BucketsQueryDto): Promise<BucketPageDto> {
+  listBuckets(
+    @CurrentCaller() caller: Caller,
+    @Query() query: BucketsQueryDto,
+  ): Promise<BucketPageDto> {
     return this.sync.listBuckets(caller, query.indexes);
   }
 
   @Post("visible-ids")
   @HttpCode(200)
   @ApiOkResponse({ type: RecordIdsDto })
-  async listVisibleIds(@CurrentCaller() caller: Caller, @Body() body: RecordIdsDto): Promise<RecordIdsDto> {
+  async listVisibleIds(
+    @CurrentCaller() caller: Caller,
+    @Body() body: RecordIdsDto,
+  ): Promise<RecordIdsDto> {
     return { ids: await this.sync.listVisibleIds(caller, body.ids) };
   }
 }
