@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { PagedQuery } from "@/lib/api/use-api-query";
 import { FAB_CLEARANCE } from "../controls/Fab";
 import { Card } from "../display/Card";
+import { BookSubsetNote } from "../states/BookSubsetNote";
 import { QueryFallback, type QueryState } from "../states/QueryFallback";
 import { useTheme } from "../theme/use-theme";
 import { useRefreshControl } from "./use-refresh-control";
@@ -11,7 +12,12 @@ import { useRefreshControl } from "./use-refresh-control";
 type PagedListProps<Item> = {
   /** A plain query stands for a list that is loaded whole. */
   query: QueryState &
-    Partial<Pick<PagedQuery<unknown>, "hasNextPage" | "isFetchingNextPage" | "fetchNextPage">>;
+    Partial<
+      Pick<
+        PagedQuery<unknown>,
+        "hasNextPage" | "isFetchingNextPage" | "fetchNextPage" | "isBookSubset"
+      >
+    >;
   /** `query.data`, or that list with queued writes applied. */
   items: readonly Item[] | undefined;
   /** Rows are recycled, so a row must keep no state of its own. */
@@ -64,6 +70,8 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={
         hasNextPage && fetchNextPage ? (
           <QueryFallback query={{ error, isFetching, refetch: fetchNextPage }} />
+        ) : query.isBookSubset ? (
+          <BookSubsetNote query={query} />
         ) : null
       }
     />

@@ -20,6 +20,7 @@ export function useContactsQuery(customerId: string): {
     queryKey: ["contacts", customerId],
     queryFn: () => contactsApi.listContacts(customerId),
     enabled: customerId !== "" && !isCustomerUnsent,
+    readFromBook: (book) => book.listContacts(customerId),
   });
   const contacts = usePendingList("contact", query, (contact) => contact.customerId === customerId);
   return { query, contacts: contacts ?? (isCustomerUnsent ? [] : undefined) };

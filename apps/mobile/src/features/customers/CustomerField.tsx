@@ -1,3 +1,4 @@
+import { DEFAULT_PAGE_SIZE } from "@roundbook/domain/request-limits";
 import { type ReactNode, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { Option } from "@/components/controls/options";
@@ -13,7 +14,7 @@ type CustomerFieldProps<Values extends FieldValues> = Omit<
   "label" | "options" | "onSearch"
 > & { label?: string };
 
-/** A customer picker that searches the server. `valueLabel` names a customer set by the form. */
+/** A customer picker with search. `valueLabel` names a customer set by the form. */
 export function CustomerField<Values extends FieldValues>({
   label = "Customer",
   valueLabel,
@@ -25,11 +26,13 @@ export function CustomerField<Values extends FieldValues>({
   const { query, customers = [] } = useCustomersQuery({
     q: useDebouncedValue(searchText.trim()) || undefined,
   });
-  const options = customers.map(({ id, name, groupName, ownerName }) => ({
-    value: id,
-    label: name,
-    detail: joinDetails([groupName, ownerName ?? "Unowned"]),
-  }));
+  const options = customers
+    .slice(0, DEFAULT_PAGE_SIZE)
+    .map(({ id, name, groupName, ownerName }) => ({
+      value: id,
+      label: name,
+      detail: joinDetails([groupName, ownerName ?? "Unowned"]),
+    }));
   const customerId: string = props.form.fields.watch(props.name);
 
   return (

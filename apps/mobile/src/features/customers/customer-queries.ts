@@ -2,15 +2,18 @@ import type { CustomerListQueryDto } from "@roundbook/backend/customers/dto/cust
 import type { CustomerDto } from "@roundbook/backend/customers/dto/customer.dto";
 import type { UpdateCustomerDto } from "@roundbook/backend/customers/dto/save-customer.dto";
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { customersApi } from "@/lib/api/resources/customers";
 import { type ApiMutation, useApiMutation } from "@/lib/api/use-api-mutation";
 import { type PagedQuery, useApiQuery, usePagedQuery } from "@/lib/api/use-api-query";
+import { compareNames } from "@/lib/offline/book/ordering";
 import type { WithSyncStatus } from "@/lib/offline/pending-records";
 import { usePendingList, usePendingRecord, useUnsentItems } from "@/lib/offline/use-outbox";
-import { useCompanyToday } from "@/lib/session/account-context";
+import { useAccount, useCompanyToday } from "@/lib/session/account-context";
 import { useQueuedStars } from "../watch/use-queued-stars";
 import { matchesFilters } from "./customer-filters";
+import { useCustomerListMerge } from "./device-customers";
 
 export type Customer = WithSyncStatus<CustomerDto>;
 
@@ -31,7 +34,12 @@ export function useCustomerQuery(id: string): {
     queryKey: ["customers", "detail", id],
     queryFn: () => customersApi.getCustomer(id),
     enabled: id !== "" && !isUnsent,
+    readFromBook: (book) => book.findCustomer(id),
   });
+  const { book: bookStore } = useAccount();
+  useEffect(() => {
+    if (id !== "") bookStore.markCustomerOpened(id);
+  }, [bookStore, id]);
   const customer = usePendingRecord("customer", id, query);
   // The cache keeps the last copy of a customer that has since been deleted or hidden.
   return { query, customer: hasErrorCode(query.error, "not_found") ? undefined : customer };
@@ -42,10 +50,12 @@ export function useCustomersQuery(listQuery: CustomerListQueryDto): {
   customers: Customer[] | undefined;
 } {
   const today = useCompanyToday();
-  const query = usePagedQuery({
+  const query = usePagedQuery<CustomerDto>({
     queryKey: ["customers", "list", listQuery],
     fetchPage: (cursor) => customersApi.listCustomers({ ...listQuery, cursor }),
     keepsPreviousData: true,
+    isSearch: Boolean(listQuery.q),
+    mergeWithBook: useCustomerListMerge(listQuery),
   });
   const starredCustomers = useQueuedStars(query.data).filter(
     (customer) => listQuery.watched && matchesFilters(customer, listQuery, today),
@@ -70,6 +80,11 @@ export function useTags(): string[] {
     queryKey: ["tags"],
     queryFn: customersApi.listTags,
     staleTime: 60_000,
+    mergeWithBook: (book, { data: cachedTags = [] }) => {
+      const bookTags = book.listCustomers().flatMap(({ tags }) => tags);
+      const names = new Set([...bookTags, ...cachedTags.map(({ name }) => name)]);
+      return [...names].sort(compareNames).map((name) => ({ name }));
+    },
   });
   return data.map(({ name }) => name);
 }

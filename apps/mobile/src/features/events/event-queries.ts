@@ -6,6 +6,10 @@ import { isFuture } from "date-fns/isFuture";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { eventsApi } from "@/lib/api/resources/events";
 import { useApiQuery } from "@/lib/api/use-api-query";
+import type { Book } from "@/lib/offline/book/book";
+import { mergeRows } from "@/lib/offline/book/merge-rows";
+import { EVENT_ORDER } from "@/lib/offline/book/ordering";
+import { useBook } from "@/lib/offline/book/use-book-copy";
 import type { WithSyncStatus } from "@/lib/offline/pending-records";
 import { usePendingList, usePendingRecord, useUnsentItems } from "@/lib/offline/use-outbox";
 import { useSession } from "@/lib/session/account-context";
@@ -21,18 +25,23 @@ export type EventsResult = {
   events: PendingEvent[] | undefined;
 };
 
+function listScheduledEvents(book: Book, isListed: (event: EventDto) => boolean): EventDto[] {
+  return book.listEvents().filter((event) => !event.cancelledAt && isListed(event));
+}
+
 /** The list with queued writes applied, which can move an event into it or out of it. */
 function usePendingEvents(
   query: UseQueryResult<EventDto[]>,
   isListed: (event: EventDto) => boolean,
 ): EventsResult {
   const queryClient = useQueryClient();
+  const book = useBook();
   const editedIds = useUnsentItems()
     .filter(({ resource, method }) => resource === "event" && method === "PATCH")
     .map(({ recordId }) => recordId);
   const editedElsewhere = [...new Set(editedIds)]
     .filter((id) => !query.data?.some((event) => event.id === id))
-    .flatMap((id) => findListedEvent(queryClient, id)?.event ?? []);
+    .flatMap((id) => findListedEvent(queryClient, id)?.event ?? book?.findEvent(id) ?? []);
   const data = query.data && [...query.data, ...editedElsewhere];
   const events = usePendingList("event", { data, dataUpdatedAt: query.dataUpdatedAt }, () => true)
     ?.filter(isListed)
@@ -53,6 +62,7 @@ export function useEventQuery(id: string): {
         if (hasErrorCode(error, "not_found")) removeListedEvent(queryClient, id);
         throw error;
       }),
+    readFromBook: (book) => book.findEvent(id),
   });
   const listed = findListedEvent(queryClient, id);
   const newest =
@@ -73,6 +83,10 @@ export function useEventsQuery(range: DateRange, personId?: string): EventsResul
   const query = useApiQuery({
     queryKey: [...EVENT_LISTS_KEY, { userId, from, to }],
     queryFn: () => eventsApi.listEvents({ userId, from, to, includeDeclined: true }),
+    readFromBook: (book) =>
+      userId === user.id && book.hasEventsBetween(from, to)
+        ? listScheduledEvents(book, (event) => hasOverlap(event, { startAt: from, endAt: to }))
+        : undefined,
   });
   const span = toLocalSpan(range);
   return usePendingEvents(
@@ -83,24 +97,29 @@ export function useEventsQuery(range: DateRange, personId?: string): EventsResul
 
 export function useInvitationsQuery(): EventsResult {
   const { user } = useSession();
+  const isListed = (event: EventDto): boolean =>
+    getAttendeeStatus(event, user.id) === "invited" && isFuture(event.endAt);
   const query = useApiQuery({
     queryKey: [...EVENT_LISTS_KEY, "invitations"],
     queryFn: eventsApi.listInvitations,
+    readFromBook: (book) =>
+      book.hasWholeList("events") ? listScheduledEvents(book, isListed) : undefined,
   });
-  return usePendingEvents(
-    query,
-    (event) => getAttendeeStatus(event, user.id) === "invited" && isFuture(event.endAt),
-  );
+  return usePendingEvents(query, isListed);
 }
 
 /** The customer's events that have not ended. */
 export function useCustomerEventsQuery(customerId: string): EventsResult {
+  const isListed = (event: EventDto): boolean =>
+    event.customerId === customerId && isFuture(event.endAt);
   const query = useApiQuery({
     queryKey: [...EVENT_LISTS_KEY, { customerId }],
     queryFn: () => eventsApi.listComingCustomerEvents(customerId),
+    mergeWithBook: (book, cached) =>
+      mergeRows(listScheduledEvents(book, isListed), cached, {
+        isCovered: ({ id }) => book.findEvent(id) !== undefined,
+        order: EVENT_ORDER,
+      }),
   });
-  return usePendingEvents(
-    query,
-    (event) => event.customerId === customerId && isFuture(event.endAt),
-  );
+  return usePendingEvents(query, isListed);
 }

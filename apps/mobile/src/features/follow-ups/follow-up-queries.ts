@@ -2,6 +2,7 @@ import type { FollowUpDto } from "@roundbook/backend/follow-ups/dto/follow-up.dt
 import type { UseQueryResult } from "@tanstack/react-query";
 import { followUpsApi } from "@/lib/api/resources/follow-ups";
 import { useApiQuery } from "@/lib/api/use-api-query";
+import type { Book } from "@/lib/offline/book/book";
 import type { WithSyncStatus } from "@/lib/offline/pending-records";
 import { usePendingList } from "@/lib/offline/use-outbox";
 import { useSession } from "@/lib/session/account-context";
@@ -26,8 +27,11 @@ function selectOpen(followUps: FollowUp[] | undefined): FollowUp[] | undefined {
 
 export function useOwnFollowUpsQuery(): FollowUpsResult {
   const { user } = useSession();
-  const query = useApiQuery(OWN_FOLLOW_UPS_QUERY);
-  const followUps = usePendingList("followUp", query, ({ ownerId }) => ownerId === user.id);
+  const isOwn = ({ ownerId }: FollowUpDto): boolean => ownerId === user.id;
+  const readFromBook = (book: Book): FollowUpDto[] | undefined =>
+    book.hasWholeList("followUps") ? book.listFollowUps().filter(isOwn) : undefined;
+  const query = useApiQuery({ ...OWN_FOLLOW_UPS_QUERY, readFromBook });
+  const followUps = usePendingList("followUp", query, isOwn);
   return { query, followUps: selectOpen(followUps) };
 }
 
@@ -38,9 +42,10 @@ export function useCustomerFollowUpsQuery(customerId: string): FollowUpsResult {
     queryKey: ["follow-ups", "customer", customerId],
     queryFn: () => followUpsApi.listFollowUps({ customerId }),
     enabled: !isCustomerUnsent,
+    readFromBook: (book) => book.filterByCustomer(customerId, book.listFollowUps()),
   });
   const ownQuery = useApiQuery({ ...OWN_FOLLOW_UPS_QUERY, enabled: false });
-  // For a customer that was never opened, the user's own list is the best copy on the device.
+  // For an unopened customer outside the book, the user's own list is the best copy on the device.
   const followUps = usePendingList("followUp", query.data ? query : ownQuery, () => true);
   const customerFollowUps = followUps?.filter((followUp) => followUp.customerId === customerId);
   return { query, followUps: selectOpen(customerFollowUps) };

@@ -14,7 +14,12 @@ import { useApiQuery } from "@/lib/api/use-api-query";
 const GROUPS_KEY = ["groups"];
 
 export function useGroupsQuery(): UseQueryResult<GroupDto[]> {
-  return useApiQuery({ queryKey: GROUPS_KEY, queryFn: groupsApi.listGroups, ...REFERENCE_DATA });
+  return useApiQuery({
+    queryKey: GROUPS_KEY,
+    queryFn: groupsApi.listGroups,
+    readFromBook: (book) => book.listGroups(),
+    ...REFERENCE_DATA,
+  });
 }
 
 export function useGroupOptions(): Option[] {

@@ -12,6 +12,9 @@ import { showErrorToast } from "@/components/overlays/feedback";
 import { opportunitiesApi } from "@/lib/api/resources/opportunities";
 import { type ApiMutation, useApiMutation } from "@/lib/api/use-api-mutation";
 import { type PagedQuery, useApiQuery, usePagedQuery } from "@/lib/api/use-api-query";
+import { mergeRows } from "@/lib/offline/book/merge-rows";
+import { OPPORTUNITY_ORDER } from "@/lib/offline/book/ordering";
+import { useSession } from "@/lib/session/account-context";
 import { useIsCustomerUnsent } from "../customers/customer-queries";
 import { useStagesMutation } from "../stages/stage-queries";
 
@@ -19,6 +22,7 @@ export function useOpportunityQuery(id: string): UseQueryResult<OpportunityDto> 
   return useApiQuery({
     queryKey: ["opportunities", id],
     queryFn: () => opportunitiesApi.getOpportunity(id),
+    readFromBook: (book) => book.listOpportunities().find((opportunity) => opportunity.id === id),
   });
 }
 
@@ -32,22 +36,32 @@ export function useCustomerOpportunitiesQuery(
     queryKey: ["opportunities", { customerId, status }],
     fetchPage: (cursor) => opportunitiesApi.listOpportunities({ customerId, status, cursor }),
     enabled: isStored,
+    readFromBook: (book) =>
+      status === "open" ? book.filterByCustomer(customerId, book.listOpportunities()) : undefined,
   });
   return { query, opportunities: isStored ? query.data : [] };
 }
 
 /** The open opportunities of the caller's team, newest first. */
 export function useTeamOpportunitiesQuery(enabled: boolean): PagedQuery<OpportunityDto> {
+  const { user } = useSession();
   return usePagedQuery({
     queryKey: ["opportunities", { status: "open" }],
     fetchPage: (cursor) => opportunitiesApi.listOpportunities({ status: "open", cursor }),
     enabled,
+    mergeWithBook: (book, cached) => {
+      const teamOpportunities = book.listOpportunities().filter(({ canEdit }) => canEdit);
+      return mergeRows(teamOpportunities, cached, {
+        isCovered: ({ ownerId }) => ownerId === user.id && book.hasWholeList("opportunities"),
+        order: OPPORTUNITY_ORDER,
+      });
+    },
   });
 }
 
 export function useStageMovesQuery(id: string): PagedQuery<StageMoveDto> {
   return usePagedQuery({
-    queryKey: ["stage-moves", id],
+    queryKey: ["stage-moves", { opportunityId: id }],
     fetchPage: (cursor) => opportunitiesApi.listMoves(id, cursor),
   });
 }

@@ -13,7 +13,7 @@ import { useIsCustomerUnsent } from "../customers/customer-queries";
 
 export function useBriefingQuery(customerId: string): UseQueryResult<BriefingDto> {
   return useApiQuery({
-    queryKey: ["briefing", customerId],
+    queryKey: ["briefing", { customerId }],
     queryFn: () => ownershipApi.getBriefing(customerId),
     enabled: !useIsCustomerUnsent(customerId),
   });

@@ -15,7 +15,7 @@ export function usePoolRulesQuery(): UseQueryResult<PoolRulesDto> {
 
 export function usePoolReturnQuery(customerId: string): UseQueryResult<PoolReturnDto> {
   return useApiQuery({
-    queryKey: ["pool-return", customerId],
+    queryKey: ["pool-return", { customerId }],
     queryFn: () => poolRulesApi.getPoolReturn(customerId),
     enabled: !useIsCustomerUnsent(customerId),
   });

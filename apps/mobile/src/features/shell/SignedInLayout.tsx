@@ -1,8 +1,10 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useTheme } from "@/components/theme/use-theme";
+import { useBookSync } from "@/lib/offline/book/use-book-sync";
+import { registerServiceWorker } from "@/lib/platform/service-worker";
 import { useLiveUpdates } from "@/lib/realtime/use-live-updates";
 import { AccountContext } from "@/lib/session/account-context";
 import { sessionStore } from "@/lib/session/session-store";
@@ -15,6 +17,8 @@ function AppShell(): ReactNode {
   const { tw, isWide } = useTheme();
   useLiveUpdates();
   usePushChannel();
+  useBookSync();
+  useEffect(registerServiceWorker, []);
   return (
     <View style={tw`flex-1 flex-row bg-page`}>
       {isWide && <Sidebar />}

@@ -5,10 +5,12 @@ import { REFERENCE_DATA } from "@/lib/api/query-client";
 import { stagesApi } from "@/lib/api/resources/stages";
 import { type ApiMutation, useApiMutation } from "@/lib/api/use-api-mutation";
 import { useApiQuery } from "@/lib/api/use-api-query";
+import type { Book } from "@/lib/offline/book/book";
 
 export const STAGES_QUERY = {
   queryKey: ["stages"],
   queryFn: stagesApi.listStages,
+  readFromBook: (book: Book): StageDto[] => book.listStages(),
   ...REFERENCE_DATA,
 };
 

@@ -19,7 +19,7 @@ const USER_FILTERS = {
 
 /** Everyone in the company, leavers included, by name. */
 export function useUsersQuery(): UseQueryResult<UserDto[]> {
-  return useApiQuery(USERS_QUERY);
+  return useApiQuery({ ...USERS_QUERY, readFromBook: (book) => book.listUsers() });
 }
 
 export function useUserOptions(filter: keyof typeof USER_FILTERS): Option[] {

@@ -1,20 +1,13 @@
-import type { CustomerDto, CustomerPageDto } from "@roundbook/backend/customers/dto/customer.dto";
-import { type InfiniteData, type QueryClient, useQueryClient } from "@tanstack/react-query";
+import type { CustomerDto } from "@roundbook/backend/customers/dto/customer.dto";
+import { useQueryClient } from "@tanstack/react-query";
+import { useBook } from "@/lib/offline/book/use-book-copy";
 import { useUnsentItems } from "@/lib/offline/use-outbox";
-
-function findCachedCustomer(queryClient: QueryClient, id: string): CustomerDto | undefined {
-  return (
-    queryClient.getQueryData<CustomerDto>(["customers", "detail", id]) ??
-    queryClient
-      .getQueriesData<InfiniteData<CustomerPageDto>>({ queryKey: ["customers", "list"] })
-      .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-      .find((customer) => customer.id === id)
-  );
-}
+import { getCachedCustomers } from "../customers/device-customers";
 
 /** The customers whose star is still queued, and that `fetchedCustomers` therefore lacks. */
 export function useQueuedStars(fetchedCustomers: readonly CustomerDto[] = []): CustomerDto[] {
   const queryClient = useQueryClient();
+  const book = useBook();
   const previews = useUnsentItems()
     .flatMap((item) => item.previews)
     .filter(({ resource }) => resource === "customer");
@@ -28,7 +21,7 @@ export function useQueuedStars(fetchedCustomers: readonly CustomerDto[] = []): C
       const creation = previews.find(({ recordId, isNew }) => isNew && recordId === id);
       const customer = creation
         ? (creation.fields as CustomerDto)
-        : findCachedCustomer(queryClient, id);
+        : (book?.findCustomer(id) ?? getCachedCustomers(queryClient).get(id));
       return customer ? [{ ...customer, watched: true }] : [];
     });
 }

@@ -4,6 +4,7 @@ import { customersApi } from "@/lib/api/resources/customers";
 import { type PagedQuery, usePagedQuery } from "@/lib/api/use-api-query";
 import type { WithSyncStatus } from "@/lib/offline/pending-records";
 import { usePendingList } from "@/lib/offline/use-outbox";
+import { mergeWatchList } from "./merge-watch-list";
 import { useQueuedStars } from "./use-queued-stars";
 
 /** While its star is queued, a customer has neither activity nor a next event. */
@@ -16,6 +17,7 @@ export function useWatchListQuery(): {
   const query = usePagedQuery({
     queryKey: ["watch-list"],
     fetchPage: customersApi.listWatchedCustomers,
+    mergeWithBook: mergeWatchList,
   });
   const starredCustomers = useQueuedStars(query.data);
   const customers = usePendingList<WatchedCustomer>("customer", {

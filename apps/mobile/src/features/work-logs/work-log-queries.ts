@@ -16,6 +16,7 @@ export function useEventWorkLogsQuery(eventId: string): {
   const query = useApiQuery({
     queryKey: ["work-logs", "event", eventId],
     queryFn: () => workLogsApi.listEventLogs(eventId),
+    readFromBook: (book) => book.listWorkLogs(eventId),
   });
   return { query, logs: usePendingList("workLog", query, (log) => log.eventId === eventId) };
 }

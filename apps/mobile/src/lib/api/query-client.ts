@@ -7,7 +7,8 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // axios-retry has already retried within the request's timeout.
-      queries: { retry: false, staleTime: 2000, gcTime: 24 * 60 * 60_000 },
+      // Results never expire, however long the device is offline: QueryPersister evicts by size.
+      queries: { retry: false, staleTime: 2000, gcTime: Infinity },
       // A write that is not queueable must fail at once offline, not wait unseen.
       mutations: { networkMode: "always" },
     },

@@ -7,6 +7,7 @@ import {
 } from "@tanstack/react-query";
 import { ApiError } from "../api/api-error";
 import type { JsonStorage } from "./json-storage";
+import { listReferencedIds, omitHiddenRows } from "./record-references";
 
 const MAX_TOTAL_CHARACTERS = 700_000;
 const MAX_ENTRY_CHARACTERS = 250_000;
@@ -32,11 +33,7 @@ export class QueryPersister {
   ) {}
 
   async start(): Promise<void> {
-    const storedQueries = await this.storage.readAllValues();
-    for (const stored of storedQueries.sort((a, b) => a.updatedAt - b.updatedAt)) {
-      this.queryClient.setQueryData(stored.queryKey, stored.data, { updatedAt: stored.updatedAt });
-      this.sizesByHash.set(hashKey(stored.queryKey), JSON.stringify(stored).length);
-    }
+    await this.restoreQueries();
     await this.queryClient.invalidateQueries();
     this.unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== "updated") return;
@@ -54,6 +51,41 @@ export class QueryPersister {
   async clearStorage(): Promise<void> {
     this.sizesByHash.clear();
     await this.storage.removeAllValues();
+  }
+
+  /** Removes the rows about hidden records from every result, stored or in memory. */
+  async removeHiddenRecords(findHiddenIds: (ids: string[]) => Promise<Set<string>>): Promise<void> {
+    // Another browser tab may have stored results that this one has not seen.
+    await this.restoreQueries();
+    const references = this.queryClient
+      .getQueryCache()
+      .findAll({ predicate: ({ state }) => state.data !== undefined })
+      .map((query) => ({ query, ids: listReferencedIds([query.queryKey, query.state.data]) }));
+    const hiddenIds = await findHiddenIds(references.flatMap(({ ids }) => ids));
+    for (const { query, ids } of references) {
+      if (ids.some((id) => hiddenIds.has(id))) await this.removeHiddenRows(query, hiddenIds);
+    }
+  }
+
+  private async removeHiddenRows(query: Query, hiddenIds: Set<string>): Promise<void> {
+    const { queryKey } = query;
+    await this.removeStoredQuery(query);
+    // A result on screen is replaced by the server's answer, so that it does not flicker.
+    if (query.isActive()) return void this.queryClient.invalidateQueries({ queryKey, exact: true });
+    const isAboutHiddenRecord = listReferencedIds(queryKey).some((id) => hiddenIds.has(id));
+    const data = isAboutHiddenRecord ? undefined : omitHiddenRows(query.state.data, hiddenIds);
+    if (data === undefined) this.queryClient.getQueryCache().remove(query);
+    else this.queryClient.setQueryData(queryKey, data, { updatedAt: query.state.dataUpdatedAt });
+  }
+
+  private async restoreQueries(): Promise<void> {
+    const storedQueries = await this.storage.readAllValues();
+    for (const stored of storedQueries.sort((a, b) => a.updatedAt - b.updatedAt)) {
+      const { queryKey, data, updatedAt } = stored;
+      if (updatedAt <= (this.queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? -1)) continue;
+      this.queryClient.setQueryData(queryKey, data, { updatedAt });
+      this.sizesByHash.set(hashKey(queryKey), JSON.stringify(stored).length);
+    }
   }
 
   private async saveQuery({ queryKey, queryHash, state, meta }: Query): Promise<void> {
@@ -74,6 +106,9 @@ export class QueryPersister {
       this.sizesByHash.delete(queryHash);
       evictedHashes.push(queryHash);
     }
+    this.queryClient.removeQueries({
+      predicate: (query) => evictedHashes.includes(query.queryHash) && !query.isActive(),
+    });
     return this.storage.removeValues(evictedHashes);
   }
 
@@ -81,7 +116,11 @@ export class QueryPersister {
   private async removeRefusedQuery(query: Query): Promise<void> {
     if (!(query.state.error instanceof ApiError && query.state.error.isRefusal)) return;
     query.setState({ data: undefined });
-    this.sizesByHash.delete(query.queryHash);
-    await this.storage.removeValues([query.queryHash]);
+    await this.removeStoredQuery(query);
+  }
+
+  private removeStoredQuery({ queryHash }: Query): Promise<void> {
+    this.sizesByHash.delete(queryHash);
+    return this.storage.removeValues([queryHash]);
   }
 }

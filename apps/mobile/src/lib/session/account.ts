@@ -4,6 +4,8 @@ import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import { type Credentials, sendRequest } from "../api/client";
 import { createQueryClient, refreshQueries } from "../api/query-client";
 import { generateId } from "../ids";
+import type { BookStore } from "../offline/book/book-store";
+import { openBook } from "../offline/book/open-book";
 import { JsonStorage } from "../offline/json-storage";
 import { Outbox } from "../offline/outbox";
 import { QueryPersister } from "../offline/query-persister";
@@ -15,9 +17,10 @@ export type Account = {
   session: SessionDto;
   credentials: Credentials;
   queryClient: QueryClient;
+  book: BookStore;
   outbox: Outbox;
   drafts: JsonStorage<object>;
-  /** Stops sending and wipes the cache. Unsent writes and drafts stay. */
+  /** Stops sending and wipes the cache and the book. Unsent writes and drafts stay. */
   close: () => Promise<void>;
 };
 
@@ -28,6 +31,7 @@ export async function openAccount(session: SessionDto, credentials: Credentials)
     queryClient,
     new JsonStorage(AsyncStorage, `${scope}:query`),
   );
+  const book = openBook(scope, credentials, persister);
   const outbox = new Outbox({
     storage: new JsonStorage(AsyncStorage, `${scope}:outbox`),
     // The credentials are bound here, so a queue is never sent with a later user's token.
@@ -36,7 +40,9 @@ export async function openAccount(session: SessionDto, credentials: Credentials)
         { method, url: path, data: body, headers: { "Idempotency-Key": id } },
         credentials,
       ),
-    freeStorage: () => persister.clearStorage(),
+    freeStorage: async () => {
+      await Promise.all([persister.clearStorage(), book.freeStorage()]);
+    },
     generateId,
     isOnline: () => onlineManager.isOnline(),
     onSent: () => void refreshQueries(queryClient),
@@ -50,6 +56,7 @@ export async function openAccount(session: SessionDto, credentials: Credentials)
     session,
     credentials,
     queryClient,
+    book,
     outbox,
     drafts: new JsonStorage(AsyncStorage, `${scope}:draft`),
     close: async () => {
@@ -57,7 +64,7 @@ export async function openAccount(session: SessionDto, credentials: Credentials)
       outbox.stop();
       persister.stop();
       queryClient.clear();
-      await Promise.all([persister.clearStorage(), outbox.pruneSentItems(Infinity)]);
+      await Promise.all([persister.clearStorage(), book.close(), outbox.pruneSentItems(Infinity)]);
     },
   };
 }
