@@ -23,13 +23,15 @@ export type StoredBatch = {
   records: Map<string, StoredRecord>;
 };
 
+const SOURCE_HINT = "If the file is from another system, enter a different Source.";
+
 function requireLive<Item>(
   stored: StoredRecord<Item> | undefined,
   noun: string,
 ): StoredRecord<Item> {
   if (!stored)
     refuseRow(
-      `You may not change the ${noun} that has this ID. If the file is from another system, enter a different Source.`,
+      `You may not change the ${noun} that has this ID. ${SOURCE_HINT}`,
     );
   if (stored.isDeleted)
     refuseRow(`The ${noun} that has this ID was deleted. Restore it, or clear the ID.`);
@@ -89,7 +91,7 @@ export class BatchPlanner {
 
     const stored = record.isNew ? undefined : requireLive(batch.records.get(record.id), noun);
     if (stored && stored.record.customerId !== customer?.id) {
-      refuseRow(`The ${noun} that has this ID belongs to another customer`);
+      refuseRow(`The ${noun} that has this ID belongs to another customer. ${SOURCE_HINT}`);
     }
     const values = this.rules.buildValues(
       row,

@@ -29,7 +29,7 @@ function markFooter(lastRows: SourceRow[]): SourceRow[] {
 
 function findShapeProblem({ cells }: SourceRow, header: SourceRow): string | undefined {
   if (cells.length > header.cells.length) {
-    return `This row has ${cells.length} cells, but the header has ${header.cells.length}. Put text that contains the separator in quotation marks.`;
+    return `This row has ${cells.length} cells, but the header has ${header.cells.length}. Give each column a header, and put text that contains the separator in quotation marks.`;
   }
   const repeatsHeader = header.cells.every((cell, index) => cell === cells[index]);
   return repeatsHeader ? "This row repeats the header" : undefined;

@@ -47,6 +47,11 @@ function convertCell(value: unknown): Cell {
   return typeof value === "number" ? value : "";
 }
 
+/** The library pads every row to the sheet's width, which would hide cells beyond the header. */
+function convertRow(values: unknown[]): Cell[] {
+  return values.slice(0, values.findLastIndex((value) => value !== null) + 1).map(convertCell);
+}
+
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     assertUnpackedSize(bytes);
@@ -56,7 +61,7 @@ async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
     return sheets.map(({ sheet, data }) => ({
       name: cleanText(sheet),
       rows: data
-        .map((values, index) => ({ number: index + 1, cells: values.map(convertCell) }))
+        .map((values, index) => ({ number: index + 1, cells: convertRow(values) }))
         .filter(({ cells }) => !isEmptyRow(cells)),
     }));
   } catch (error) {
