@@ -2,8 +2,9 @@ import { Injectable } from "@nestjs/common";
 import type { Tenant } from "../access/caller.ts";
 import { preparedSql, sql } from "../database/sql.ts";
 
+// IS TRUE rules out the partial indexes, on which max() would walk the whole company's visits.
 const LATEST_VISIT_TIME = sql`(SELECT max(v.visited_at) FROM visit v
-  WHERE v.customer_id = c.id AND v.deleted_at IS NULL)`;
+  WHERE v.customer_id = c.id AND (v.deleted_at IS NULL) IS TRUE)`;
 
 @Injectable()
 export class LastVisitsRepository {
