@@ -210,7 +210,13 @@ test("the ID of a merged customer leads to the survivor", async () => {
   const { manager } = company;
   await runImport(manager, "customers", "ID,Name\n1,Acme\n2,Acme Ltd");
   const [survivor, merged] = await manager.getAllItems("/customers");
-  await server.query(company, "UPDATE customer SET merged_into_id = $1, deleted_at = now() WHERE id = $2", [survivor.id, merged.id]);
+  await server.query(
+    company,
+    "UPDATE customer SET merged_into_id = $1, deleted_at = now() WHERE id = $2",
+    [survivor.id, merged.id],
+  );
   await runImport(manager, "contacts", "Customer ID,Name\n2,Jo");
-  assert.deepEqual(await listFields(manager, `/customers/${survivor.id}/contacts`, "name"), [["Jo"]]);
+  assert.deepEqual(await listFields(manager, `/customers/${survivor.id}/contacts`, "name"), [
+    ["Jo"],
+  ]);
 });

@@ -91,8 +91,17 @@ test("takes the sheet that the user chose", async () => {
 });
 
 test("a workbook's row with a cell beyond the header is refused too", async () => {
-  const rows = await readRows(await writeXlsxFile([["Name", "Phone"], ["Acme", "1"], ["Birch", "Inc", "2"]]).toBuffer());
-  assert.deepEqual(rows.map(({ problem }) => problem !== undefined), [false, true]);
+  const rows = await readRows(
+    await writeXlsxFile([
+      ["Name", "Phone"],
+      ["Acme", "1"],
+      ["Birch", "Inc", "2"],
+    ]).toBuffer(),
+  );
+  assert.deepEqual(
+    rows.map(({ problem }) => problem !== undefined),
+    [false, true],
+  );
 });
 
 test("refuses a damaged workbook", async () => {

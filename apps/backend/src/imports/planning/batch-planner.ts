@@ -29,10 +29,7 @@ function requireLive<Item>(
   stored: StoredRecord<Item> | undefined,
   noun: string,
 ): StoredRecord<Item> {
-  if (!stored)
-    refuseRow(
-      `You may not change the ${noun} that has this ID. ${SOURCE_HINT}`,
-    );
+  if (!stored) refuseRow(`You may not change the ${noun} that has this ID. ${SOURCE_HINT}`);
   if (stored.isDeleted)
     refuseRow(`The ${noun} that has this ID was deleted. Restore it, or clear the ID.`);
   return stored;
