@@ -7,6 +7,7 @@ import { startTestServer } from "../../../apps/backend/testing/test-server.ts";
 import { DEV_APP_DIRECTORY } from "../../../dev/expo-cli.ts";
 import { launchChromium } from "./chromium.ts";
 
+export const WEB_APP_DIRECTORY = join(DEV_APP_DIRECTORY, "dist");
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const WIDE_VIEWPORT = { width: 1280, height: 800 };
 
@@ -24,10 +25,10 @@ function buildSignedInState(origin: string, user: TestUser) {
 }
 
 /** Call at the top of a test file. Starts a server with the exported web app, and Chromium. */
-export async function startBrowserSuite() {
+export async function startBrowserSuite(webAppDirectory = WEB_APP_DIRECTORY) {
   const browser = await launchChromium();
   after(() => browser.close());
-  const server = await startTestServer({ webAppDirectory: join(DEV_APP_DIRECTORY, "dist") });
+  const server = await startTestServer({ webAppDirectory });
 
   /** Opens `path` on a device of its own. The test fails on any console error or warning. */
   async function openPage(
