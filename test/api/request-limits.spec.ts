@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MAX_BODY_BYTES } from "@roundbook/domain/request-limits";
+import { MAX_BODY_BYTES, MAX_OBJECT_KEYS } from "@roundbook/domain/request-limits";
 import { startTestServer } from "../../apps/backend/testing/test-server.ts";
 
 const server = await startTestServer();
@@ -32,3 +32,9 @@ for (const [description, body] of Object.entries({
     assert.deepEqual(await sendRawLogin(body), { status: 400, code: "invalid" });
   });
 }
+
+test("an object past the key limit answers 400", async () => {
+  const login = { companyCode: "a", account: "a", password: "a" };
+  const body = JSON.stringify({ ...login, ...Array(MAX_OBJECT_KEYS).fill(0) });
+  assert.deepEqual(await sendRawLogin(body), { status: 400, code: "invalid" });
+});

@@ -1,5 +1,6 @@
 import Big from "big.js";
 import { LOGIN_RULES } from "./accounts.ts";
+import { DECIMAL_PATTERN } from "./money.ts";
 import type { TextRule } from "./text-rules.ts";
 
 const RATE_UPPER_BOUND = 1e9;
@@ -24,7 +25,7 @@ export const WEEKDAY_NAMES = [
 
 /** Returns the error message for a decimal string, or undefined when it is a valid currency rate. */
 export function validateRate(label: string, value: unknown): string | undefined {
-  if (typeof value !== "string" || !/^-?\d{1,30}(\.\d{1,30})?$/.test(value)) {
+  if (typeof value !== "string" || !DECIMAL_PATTERN.test(value)) {
     return `${label} must be a number`;
   }
   const rate = new Big(value);

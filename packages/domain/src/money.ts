@@ -3,12 +3,13 @@ import Big from "big.js";
 /** An exact decimal string such as "10000.00". Money is never a JavaScript number. */
 export type Money = string;
 
+export const DECIMAL_PATTERN = /^-?\d{1,30}(\.\d{1,30})?$/;
 const MAX_AMOUNT = "999999999999.99";
 
 /** Returns the error message for a decimal string, or undefined when it is a valid amount. */
 export function validateAmount(label: string, value: unknown): string | undefined {
   if (value === undefined || value === null || value === "") return `${label} is required`;
-  if (typeof value !== "string" || !/^-?\d{1,30}(\.\d{1,30})?$/.test(value)) {
+  if (typeof value !== "string" || !DECIMAL_PATTERN.test(value)) {
     return `${label} must be a number`;
   }
   const amount = new Big(value);

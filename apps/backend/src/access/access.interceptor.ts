@@ -8,6 +8,7 @@ import { Reflector } from "@nestjs/core";
 import { hasRole, type Role } from "@roundbook/domain/roles";
 import { from, lastValueFrom, type Observable } from "rxjs";
 import { ApiError } from "../common/api-error.ts";
+import { assertValidStructure } from "../common/input-structure.ts";
 import { DatabaseService } from "../database/database.service.ts";
 import { IdempotencyService } from "../idempotency/idempotency.service.ts";
 import {
@@ -52,6 +53,8 @@ export class AccessInterceptor implements NestInterceptor {
       request.caller = caller;
       if (hasOwnTransactions) return undefined;
       const key = request.method === "GET" ? undefined : request.get("Idempotency-Key");
+      // The body is serialized before validation, and deep nesting overflows JSON.stringify.
+      if (key) assertValidStructure(request.body);
       const content = [request.method, request.originalUrl, request.body];
       return this.idempotency
         .runOnce(caller, { key, content }, runHandler)

@@ -1,5 +1,6 @@
 import { isIsoDate } from "@roundbook/domain/dates";
-import { validateAmount } from "@roundbook/domain/money";
+import { DECIMAL_PATTERN, validateAmount } from "@roundbook/domain/money";
+import { MAX_OBJECT_KEYS } from "@roundbook/domain/request-limits";
 import { type TextRule, validateText } from "@roundbook/domain/text-rules";
 import { isObject, isUUID } from "class-validator";
 import type { FieldType } from "./field.ts";
@@ -50,7 +51,12 @@ export const TimestampType: FieldType = {
 };
 
 export const MoneyType: FieldType = {
-  schema: { type: "string", format: "decimal", example: "10000.00" },
+  schema: {
+    type: "string",
+    format: "decimal",
+    pattern: DECIMAL_PATTERN.source,
+    example: "10000.00",
+  },
   normalize: (value) => (typeof value === "number" ? String(value) : value),
   validate: validateAmount,
 };
@@ -68,7 +74,7 @@ export const NumberType: FieldType = {
 
 /** An object with free keys. The service validates its contents. */
 export const RecordType: FieldType = {
-  schema: { type: Object, additionalProperties: true },
+  schema: { type: Object, additionalProperties: true, maxProperties: MAX_OBJECT_KEYS },
   validate: (label, value) => (isObject(value) ? undefined : `${label} must be an object`),
 };
 

@@ -1,5 +1,5 @@
 import { validateRate } from "@roundbook/domain/companies";
-import { Field, type FieldType, TimestampType } from "../../common/fields/index.ts";
+import { Field, type FieldType, MoneyType, TimestampType } from "../../common/fields/index.ts";
 
 export const CurrencyType: FieldType = {
   schema: { type: "string", pattern: "^[A-Za-z]{3}$", example: "EUR" },
@@ -11,8 +11,8 @@ export const CurrencyType: FieldType = {
 };
 
 const RateType: FieldType = {
-  schema: { type: "string", format: "decimal", example: "1.1" },
-  normalize: (value) => (typeof value === "number" ? String(value) : value),
+  ...MoneyType,
+  schema: { ...MoneyType.schema, example: "1.1" },
   validate: validateRate,
 };
 

@@ -2,6 +2,7 @@ import { isIsoDate } from "@roundbook/domain/dates";
 import { PageQueryDto } from "../../common/dto/page.dto.ts";
 import {
   BooleanType,
+  DateType,
   Field,
   type FieldType,
   IdType,
@@ -9,7 +10,7 @@ import {
 } from "../../common/fields/index.ts";
 
 const DateOrTimestampType: FieldType = {
-  schema: { type: "string", example: "2027-06-10" },
+  schema: { oneOf: [DateType.schema, TimestampType.schema] },
   normalize: TimestampType.normalize,
   validate: (label, value) =>
     isIsoDate(value) || !TimestampType.validate(label, value)

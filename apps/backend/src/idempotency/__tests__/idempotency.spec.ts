@@ -103,3 +103,11 @@ test("a stored response does not reveal its secrets", async () => {
   const [row] = await server.query(company, "SELECT encrypted_response FROM idempotent_request");
   assert.equal(row.encrypted_response.includes(body.recoveryCodes[0]), false);
 });
+
+test("a deeply nested body with a key answers 400", async () => {
+  const { owner } = await server.createCompany();
+  const body = new Blob([`{"name":${"[".repeat(50_000)}${"]".repeat(50_000)}}`], {
+    type: "application/json",
+  });
+  assert.equal((await owner.send("POST", "/customers", body, KEY_HEADER)).status, 400);
+});
