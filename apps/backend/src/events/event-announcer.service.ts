@@ -6,6 +6,8 @@ import { RealtimeService } from "../realtime/realtime.service.ts";
 import type { EventDto } from "./dto/event.dto.ts";
 import { type EventEdit, hasNewTime } from "./event-edit.ts";
 
+type EventSummary = Pick<EventDto, "id" | "title" | "startAt">;
+
 /** The invitees who have not declined. */
 function listParticipantIds(event: EventDto): string[] {
   return event.attendees
@@ -26,7 +28,13 @@ export class EventAnnouncerService {
     this.emitChange(caller, event, []);
   }
 
-  async announceEdit(caller: Caller, event: EventDto, edit: EventEdit): Promise<void> {
+  /** Removed invitees read of `previousEvent`: they may not see its new title or time. */
+  async announceEdit(
+    caller: Caller,
+    previousEvent: EventSummary,
+    event: EventDto,
+    edit: EventEdit,
+  ): Promise<void> {
     const { changes, addedIds, removedIds } = edit;
     const unansweredIds = event.attendees
       .filter(({ status }) => status === "invited")
@@ -38,7 +46,7 @@ export class EventAnnouncerService {
     if (addedIds.length > 0) await this.notices.dismissEventNotices(caller, event.id, addedIds);
     await this.sendNotices(
       caller,
-      event,
+      previousEvent,
       removedIds,
       "invitation_withdrawn",
       "withdrew your invitation",
@@ -74,7 +82,7 @@ export class EventAnnouncerService {
 
   private sendNotices(
     caller: Caller,
-    event: EventDto,
+    event: EventSummary,
     userIds: string[],
     kind: NewNotice["kind"],
     action: string,

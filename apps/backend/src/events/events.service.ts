@@ -24,7 +24,7 @@ import {
   hasNewTime,
   isEmptyEdit,
 } from "./event-edit.ts";
-import { EventLinksService, NO_LINKS } from "./event-links.service.ts";
+import { type EventLinks, EventLinksService, NO_LINKS } from "./event-links.service.ts";
 import { EventsRepository } from "./events.repository.ts";
 import { ScheduleService } from "./schedule.service.ts";
 
@@ -86,7 +86,8 @@ export class EventsService {
     const stored = await this.access.requireOrganized(caller, id, "update");
     assertUnchanged(stored, body);
 
-    const links = await this.links.resolveLinks(caller, stored, body);
+    const requestedLinks = await this.getRequestedLinks(caller, id, body);
+    const links = await this.links.resolveLinks(caller, stored, requestedLinks);
     const attendees = await this.attendees.listAttendees(caller, id);
     const attendeeIds = attendees.map(({ userId }) => userId);
     const edit = diffEvent(
@@ -98,7 +99,7 @@ export class EventsService {
     await this.applyEdit(caller, id, edit, links.canShareCustomer);
 
     const event = await this.schedule.getEvent(caller, id);
-    await this.announcer.announceEdit(caller, event, edit);
+    await this.announcer.announceEdit(caller, stored, event, edit);
     return event;
   }
 
@@ -120,6 +121,18 @@ export class EventsService {
     if (!stored) return undefined;
     assertRepeatedByAuthor(caller, stored.organizerId);
     return this.schedule.getEvent(caller, id);
+  }
+
+  /** A hidden link reads as null. Sending the links back as they were read must not clear it. */
+  private async getRequestedLinks(
+    caller: Caller,
+    id: string,
+    body: UpdateEventDto,
+  ): Promise<Partial<EventLinks>> {
+    if (body.customerId !== null && body.opportunityId !== null) return body;
+    const shown = await this.schedule.getEvent(caller, id);
+    const { customerId = shown.customerId, opportunityId = shown.opportunityId } = body;
+    return customerId === shown.customerId && opportunityId === shown.opportunityId ? {} : body;
   }
 
   private async applyEdit(

@@ -10,6 +10,7 @@ import {
 } from "../../../testing/event-fixtures.ts";
 import { createOpportunity } from "../../../testing/opportunity-fixtures.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
+import { createWorkLog } from "../../../testing/visit-fixtures.ts";
 
 const server = await startTestServer();
 const { owner, colleague, guest, manager, otherManager } = await server.createCompany();
@@ -103,4 +104,13 @@ test("an opportunity's owner who cannot see its customer can send the event back
   await manager.post(`/customers/${customerId}/assign`, { ownerId: colleague.id });
   const event = await createEvent(owner, { opportunityId });
   assert.deepEqual(await owner.patch(`/events/${event.id}`, event), event);
+});
+
+test("an event sent back as it was read keeps its hidden customer's visit", async () => {
+  const { id: customerId } = await createCustomer(owner);
+  const { id } = await createEvent(owner, { customerId });
+  await createWorkLog(owner, { id });
+  await manager.post(`/customers/${customerId}/assign`, { ownerId: colleague.id });
+  await owner.patch(`/events/${id}`, { ...(await owner.get(`/events/${id}`)), title: "Renamed" });
+  assert.equal((await colleague.getAllItems(`/customers/${customerId}/visits`)).length, 1);
 });

@@ -126,3 +126,10 @@ test("a push token is stored until sign-out", async () => {
   await company.owner.post("/auth/logout");
   assert.deepEqual(await listTokens(), []);
 });
+
+test("a removed invitee does not learn the title and time set by the same edit", async () => {
+  const { owner, guest, event } = await createInvitation();
+  await updateEvent(owner, event, { ...buildEventSpan(72), title: "Confidential", inviteeIds: [] });
+  const [notice] = await guest.getAllItems("/notices");
+  assert.deepEqual([notice.title, notice.eventStartAt], [event.title, event.startAt]);
+});
