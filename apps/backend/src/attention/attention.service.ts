@@ -1,23 +1,16 @@
 import { Injectable } from "@nestjs/common";
 import type { Caller } from "../access/caller.ts";
 import type { PageQueryDto } from "../common/dto/page.dto.ts";
-import { type FieldType, IdType } from "../common/fields/index.ts";
+import { IdType } from "../common/fields/index.ts";
+import { createNumericKeyType, IntegerKeyType } from "../common/numeric-keys.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
 import { AttentionRepository } from "./attention.repository.ts";
 import type { AttentionPageDto } from "./dto/attention.dto.ts";
 
-function createKeyType(pattern: RegExp): FieldType {
-  return {
-    schema: { type: "string" },
-    validate: (label, value) =>
-      pattern.test(String(value)) ? undefined : `${label} must be a number`,
-  };
-}
-
 // The priority as a float, the days late as an integer, and the id.
 const SORT_KEY_TYPES = [
-  createKeyType(/^\d{1,22}(\.\d{1,22})?(e[+-]\d{1,2})?$/),
-  createKeyType(/^\d{1,9}$/),
+  createNumericKeyType(/^\d{1,22}(\.\d{1,22})?(e[+-]\d{1,2})?$/),
+  IntegerKeyType,
   IdType,
 ];
 

@@ -1,8 +1,8 @@
 import { Injectable } from "@nestjs/common";
 import type { Actor, Caller } from "../access/caller.ts";
-import { InvalidFieldsError } from "../common/api-error.ts";
 import { IdType, TimestampType } from "../common/fields/index.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
+import { assertValidPeriod } from "../common/periods.ts";
 import { AuditRepository, type NewAuditEntry } from "./audit.repository.ts";
 import type { AuditEntryPageDto, AuditQueryDto } from "./dto/audit-entry.dto.ts";
 
@@ -20,9 +20,7 @@ export class AuditService {
   }
 
   async listEntries(caller: Caller, query: AuditQueryDto): Promise<AuditEntryPageDto> {
-    if (query.from && query.to && query.to < query.from) {
-      throw new InvalidFieldsError({ to: "The last day cannot be before the first day" });
-    }
+    assertValidPeriod(query);
     const page = parsePageRequest(query, [TimestampType, IdType]);
     const entries = await this.repository.listEntries(caller, query, page);
     return buildPage(entries, page, (entry) => [entry.createdAt, entry.id]);

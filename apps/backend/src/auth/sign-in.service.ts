@@ -3,7 +3,7 @@ import { normalizeIdentifier } from "@roundbook/domain/accounts";
 import type { Actor, Caller } from "../access/caller.ts";
 import { FailedAttemptError, returnFailedAttempt } from "../access/failed-attempt.ts";
 import { AuditService } from "../audit/audit.service.ts";
-import { ApiError } from "../common/api-error.ts";
+import { ApiError, isAccessDenial } from "../common/api-error.ts";
 import { Clock } from "../common/clock.ts";
 import { CompaniesService } from "../companies/companies.service.ts";
 import { DatabaseService } from "../database/database.service.ts";
@@ -25,12 +25,6 @@ function buildAttempt(request: SignInRequest, credentials?: Credentials): SignIn
     address: request.address,
     isKnownAddress: credentials?.isKnownAddress ?? false,
   };
-}
-
-function isAccessDenial(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError && ["account_disabled", "subscription_inactive"].includes(error.code)
-  );
 }
 
 @Injectable()

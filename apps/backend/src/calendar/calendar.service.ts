@@ -1,9 +1,9 @@
 import { Injectable } from "@nestjs/common";
 import { addIsoDays } from "@roundbook/domain/dates";
-import type { ErrorCode } from "@roundbook/domain/errors";
 import type { Caller } from "../access/caller.ts";
 import { AuditService } from "../audit/audit.service.ts";
-import { ApiError, requireFound } from "../common/api-error.ts";
+import { ApiError, isAccessDenial, requireFound } from "../common/api-error.ts";
+import { fetchAllItems } from "../common/fetch-all-items.ts";
 import { generateToken, hashToken } from "../common/tokens.ts";
 import { DatabaseService } from "../database/database.service.ts";
 import { ScheduleService } from "../events/schedule.service.ts";
@@ -17,8 +17,6 @@ export const FEED_ROUTE = "/calendar/feeds/:secret/roundbook.ics";
 
 const FEED_PAST_DAYS = 30;
 const FEED_FUTURE_DAYS = 365;
-const MAX_FEED_ENTRIES_PER_KIND = 1000;
-const DENIAL_CODES: ErrorCode[] = ["account_disabled", "subscription_inactive"];
 
 @Injectable()
 export class CalendarService {
@@ -63,8 +61,7 @@ export class CalendarService {
       return await this.database.runAsUser(owner, (caller) => this.buildFeed(caller));
     } catch (error) {
       // A 401 would make the calendar app ask for a password, and would reveal the account's state.
-      const isDenial = error instanceof ApiError && DENIAL_CODES.includes(error.code);
-      throw isDenial ? new ApiError("not_found") : error;
+      throw isAccessDenial(error) ? new ApiError("not_found") : error;
     }
   }
 
@@ -73,15 +70,16 @@ export class CalendarService {
   }
 
   private async buildFeed(caller: Caller): Promise<string> {
-    const limit = MAX_FEED_ENTRIES_PER_KIND;
     const from = addIsoDays(caller.today, -FEED_PAST_DAYS);
     const to = addIsoDays(caller.today, FEED_FUTURE_DAYS);
-    const events = await this.schedule.listEvents(caller, { from, to, limit });
-    const followUps = await this.followUps.listOpen(caller, { limit });
-    const eventIds = new Set<string | null>(events.items.map(({ id }) => id));
-    const unscheduledFollowUps = followUps.items.filter(
+    const events = await fetchAllItems((page) =>
+      this.schedule.listEvents(caller, { ...page, from, to }),
+    );
+    const followUps = await fetchAllItems((page) => this.followUps.listOpen(caller, page));
+    const eventIds = new Set<string | null>(events.map(({ id }) => id));
+    const unscheduledFollowUps = followUps.filter(
       ({ scheduledEventId }) => !eventIds.has(scheduledEventId),
     );
-    return renderFeed(events.items, unscheduledFollowUps, caller.userId);
+    return renderFeed(events, unscheduledFollowUps, caller.userId);
   }
 }

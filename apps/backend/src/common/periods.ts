@@ -1,5 +1,7 @@
 import { TZDate } from "@date-fns/tz";
 import { addIsoDays, type DateRange, type IsoDate } from "@roundbook/domain/dates";
+import { validatePeriod } from "@roundbook/domain/figure-periods";
+import { InvalidFieldsError } from "./api-error.ts";
 
 /** A half-open interval. Under row-level security, only timestamptz bounds reach a timestamptz index. */
 export type InstantRange = { start: Date; end: Date };
@@ -11,4 +13,10 @@ export function getDayStart(date: IsoDate, timeZone: string): Date {
 
 export function getInstantRange({ from, to }: DateRange, timeZone: string): InstantRange {
   return { start: getDayStart(from, timeZone), end: getDayStart(addIsoDays(to, 1), timeZone) };
+}
+
+/** A period with an absent end is open on that side. */
+export function assertValidPeriod({ from, to }: Partial<DateRange>): void {
+  const message = from && to && validatePeriod({ from, to });
+  if (message) throw new InvalidFieldsError({ to: message });
 }

@@ -1,9 +1,10 @@
 import type { DateRange } from "@roundbook/domain/dates";
-import { getPeriodRange, validatePeriod } from "@roundbook/domain/figure-periods";
+import { getPeriodRange } from "@roundbook/domain/figure-periods";
 import { hasRole } from "@roundbook/domain/roles";
 import type { Caller } from "../access/caller.ts";
 import { assertInTeam } from "../access/visibility.ts";
 import { ApiError, InvalidFieldsError } from "../common/api-error.ts";
+import { assertValidPeriod } from "../common/periods.ts";
 import { rawSql, type Sql, sql } from "../database/sql.ts";
 import type { DashboardQueryDto } from "./dto/figure-query.dto.ts";
 
@@ -15,8 +16,7 @@ function resolveRange(caller: Caller, { period, from, to }: DashboardQueryDto): 
   if (period) throw new InvalidFieldsError({ period: "Give either a period or from and to" });
   if (!from) throw new InvalidFieldsError({ from: "From is required" });
   if (!to) throw new InvalidFieldsError({ to: "To is required" });
-  const message = validatePeriod({ from, to });
-  if (message) throw new InvalidFieldsError({ to: message });
+  assertValidPeriod({ from, to });
   return { from, to };
 }
 

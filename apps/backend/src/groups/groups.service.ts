@@ -6,12 +6,14 @@ import { AuditService } from "../audit/audit.service.ts";
 import {
   ApiError,
   assertRepeatedByAuthor,
+  assertSameIds,
   assertUnchanged,
   InvalidFieldsError,
   requireFound,
 } from "../common/api-error.ts";
 import type { PageQueryDto } from "../common/dto/page.dto.ts";
-import { IdType, StringType } from "../common/fields/index.ts";
+import { IdType } from "../common/fields/index.ts";
+import { IntegerKeyType } from "../common/numeric-keys.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
 import type { CreateGroupDto, GroupDto, GroupPageDto, UpdateGroupDto } from "./dto/group.dto.ts";
 import { GroupsRepository } from "./groups.repository.ts";
@@ -30,7 +32,7 @@ export class GroupsService {
   ) {}
 
   async listGroups(caller: Caller, query: PageQueryDto): Promise<GroupPageDto> {
-    const page = parsePageRequest(query, [StringType, IdType]);
+    const page = parsePageRequest(query, [IntegerKeyType, IdType]);
     const groups = await this.repository.listGroups(caller, page.after);
     return buildPage(groups, page, ({ sortOrder, id }) => [String(sortOrder), id]);
   }
@@ -70,10 +72,7 @@ export class GroupsService {
   }
 
   async reorderGroups(caller: Caller, groupIds: string[]): Promise<GroupPageDto> {
-    const groups = await this.lockGroups(caller);
-    const namesEveryGroup =
-      groupIds.length === groups.length && groups.every(({ id }) => groupIds.includes(id));
-    if (!namesEveryGroup) throw new ApiError("conflict");
+    assertSameIds(await this.lockGroups(caller), groupIds);
     await this.repository.updateOrder(caller, groupIds);
     await this.recordChange(caller, "Changed the order of the groups");
     return { items: await this.repository.listGroups(caller), nextCursor: null };

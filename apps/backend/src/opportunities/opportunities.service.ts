@@ -14,6 +14,7 @@ import type { CreateOpportunityDto, UpdateOpportunityDto } from "./dto/save-oppo
 import { OpportunitiesRepository } from "./opportunities.repository.ts";
 import { OpportunityAccessService } from "./opportunity-access.service.ts";
 import { OpportunityOwnershipService } from "./opportunity-ownership.service.ts";
+import { describeRequestedOpportunity } from "./repeated-create.ts";
 
 @Injectable()
 export class OpportunitiesService {
@@ -44,8 +45,9 @@ export class OpportunitiesService {
     const id = request.id ?? randomUUID();
     const isRepeat = request.id && (await this.access.findAuthorId(caller, id));
     const isCreated = !isRepeat && (await this.insertOpportunity(caller, id, request));
-    if (!isCreated) assertRepeatedByAuthor(caller, await this.access.findAuthorId(caller, id));
-    return this.getOpportunity(caller, id);
+    return isCreated
+      ? this.getOpportunity(caller, id)
+      : this.answerRepeatedCreate(caller, id, request);
   }
 
   /** Moving an opportunity to another customer keeps its owner. */
@@ -94,6 +96,18 @@ export class OpportunitiesService {
       ownerId: await this.ownership.chooseOwnerId(caller, [customer.ownerId]),
       stageId: requireFound(firstStage).id,
     });
+  }
+
+  private async answerRepeatedCreate(
+    caller: Caller,
+    id: string,
+    request: CreateOpportunityDto,
+  ): Promise<OpportunityDto> {
+    assertRepeatedByAuthor(caller, await this.access.findAuthorId(caller, id));
+    const stored = await this.repository.findOpportunity(caller, id);
+    if (stored) return stored;
+    const [firstStage] = await this.stages.listStages(caller);
+    return describeRequestedOpportunity(caller, { ...request, id }, requireFound(firstStage));
   }
 
   private async lockNewCustomer(caller: Caller, id: string, customerId: string): Promise<void> {

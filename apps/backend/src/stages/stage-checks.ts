@@ -1,6 +1,6 @@
 import { foldText } from "@roundbook/domain/search";
 import { validatePercentOrder } from "@roundbook/domain/stage-order";
-import { ApiError, InvalidFieldsError, requireFound } from "../common/api-error.ts";
+import { InvalidFieldsError, requireFound } from "../common/api-error.ts";
 import type { UpdateStageDto } from "./dto/save-stage.dto.ts";
 import type { StageDto } from "./dto/stage.dto.ts";
 
@@ -10,13 +10,6 @@ export function isOpenStage(stage: StageDto): boolean {
 
 export function requireById<Item extends { id: string }>(items: readonly Item[], id: string): Item {
   return requireFound(items.find((item) => item.id === id));
-}
-
-/** A new order that does not name each item once was made from an outdated list. */
-export function assertSameIds(items: readonly { id: string }[], ids: readonly string[]): void {
-  if (ids.length !== items.length || !items.every(({ id }) => ids.includes(id))) {
-    throw new ApiError("conflict");
-  }
 }
 
 export function assertUniqueName(otherStages: readonly StageDto[], name: string): void {

@@ -5,12 +5,13 @@ import type { Caller } from "../access/caller.ts";
 import {
   ApiError,
   assertRepeatedByAuthor,
+  assertSameIds,
   assertUnchanged,
   InvalidFieldsError,
 } from "../common/api-error.ts";
 import type { CreateStageFieldDto, UpdateStageFieldDto } from "./dto/save-stage-field.dto.ts";
 import type { StageDto, StageFieldDto } from "./dto/stage.dto.ts";
-import { assertSameIds, requireById } from "./stage-checks.ts";
+import { requireById } from "./stage-checks.ts";
 import { StageFieldsRepository } from "./stage-fields.repository.ts";
 import { StagesService } from "./stages.service.ts";
 
@@ -35,16 +36,24 @@ export class StageFieldsService {
   ): Promise<StageFieldDto> {
     const stage = requireById(await this.stages.lockStages(caller, "update"), stageId);
     const { id = randomUUID(), label, type, required = false } = request;
+    const question = { id, label, type, required, options: resolveOptions(type, request.options) };
     const existing = await this.repository.findAuthor(caller, id);
     if (existing) {
       assertRepeatedByAuthor(caller, existing.createdBy);
-      return requireById(stage.fields, id);
+      // A field that has since been removed is described by the request's own values.
+      return (
+        stage.fields.find((field) => field.id === id) ?? {
+          ...question,
+          stageId,
+          sortOrder: 0,
+          updatedAt: caller.now.toISOString(),
+        }
+      );
     }
     if (stage.fields.length >= STAGE_LIMITS.fields) {
       throw new ApiError("invalid", `A form can have at most ${STAGE_LIMITS.fields} questions`);
     }
-    const options = resolveOptions(type, request.options);
-    await this.repository.insertField(caller, stageId, { id, label, type, required, options });
+    await this.repository.insertField(caller, stageId, question);
     await this.stages.recordChange(caller, `Added question "${label}" to ${stage.name}`, stageId);
     return this.getField(caller, stageId, id);
   }

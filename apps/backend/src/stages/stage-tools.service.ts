@@ -42,7 +42,15 @@ export class StageToolsService {
     const existing = await this.repository.findAuthor(caller, id);
     if (existing) {
       assertRepeatedByAuthor(caller, existing.createdBy);
-      return requireById(stage.tools, id);
+      // A tool that has since been removed is described by the request's own values.
+      return (
+        stage.tools.find((tool) => tool.id === id) ?? {
+          ...resolveValues(request),
+          id,
+          stageId,
+          updatedAt: caller.now.toISOString(),
+        }
+      );
     }
     if (stage.tools.length >= STAGE_LIMITS.tools) {
       throw new ApiError("invalid", `A stage can have at most ${STAGE_LIMITS.tools} tools`);

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Patch, Post, Put } from "@nestjs/common";
+import { Body, Controller, Get, Patch, Post, Put, Query } from "@nestjs/common";
 import { ApiCreatedResponse, ApiOkResponse } from "@nestjs/swagger";
 import { CurrentCaller, MinimumRole } from "../access/access.decorators.ts";
 import type { Caller } from "../access/caller.ts";
+import { PageQueryDto } from "../common/dto/page.dto.ts";
 import { IdParam } from "../common/id-param.decorator.ts";
 import { CreateStageDto, ReorderStagesDto, UpdateStageDto } from "./dto/save-stage.dto.ts";
 import { StageDto, StagePageDto } from "./dto/stage.dto.ts";
@@ -13,8 +14,8 @@ export class StagesController {
 
   @Get()
   @ApiOkResponse({ type: StagePageDto })
-  async listStages(@CurrentCaller() caller: Caller): Promise<StagePageDto> {
-    return { items: await this.stages.listStages(caller), nextCursor: null };
+  listStages(@CurrentCaller() caller: Caller, @Query() query: PageQueryDto): Promise<StagePageDto> {
+    return this.stages.listStagePage(caller, query);
   }
 
   @Post()

@@ -4,17 +4,29 @@ import { validatePercentOrder } from "@roundbook/domain/stage-order";
 import { DEFAULT_STAGES, STAGE_LIMITS } from "@roundbook/domain/stages";
 import type { Caller, Tenant } from "../access/caller.ts";
 import { AuditService } from "../audit/audit.service.ts";
-import { ApiError, assertRepeatedByAuthor, assertUnchanged } from "../common/api-error.ts";
-import type { CreateStageDto, ReorderStagesDto, UpdateStageDto } from "./dto/save-stage.dto.ts";
-import type { StageDto } from "./dto/stage.dto.ts";
 import {
+  ApiError,
+  assertRepeatedByAuthor,
   assertSameIds,
-  assertUniqueName,
-  assertValidChanges,
-  isOpenStage,
-  requireById,
-} from "./stage-checks.ts";
+  assertUnchanged,
+} from "../common/api-error.ts";
+import type { PageQueryDto } from "../common/dto/page.dto.ts";
+import { IntegerKeyType } from "../common/numeric-keys.ts";
+import { buildPage, parsePageRequest } from "../common/paging.ts";
+import type { CreateStageDto, ReorderStagesDto, UpdateStageDto } from "./dto/save-stage.dto.ts";
+import type { StageDto, StagePageDto } from "./dto/stage.dto.ts";
+import { assertUniqueName, assertValidChanges, isOpenStage, requireById } from "./stage-checks.ts";
 import { type StagesLock, StagesRepository } from "./stages.repository.ts";
+
+/** The answer to a repeated create after the stage was removed. */
+function describeRemovedStage(
+  { companyId, now }: Caller,
+  id: string,
+  { name, percent, quietDays = null }: CreateStageDto,
+): StageDto {
+  const values = { id, companyId, name, percent, quietDays, updatedAt: now.toISOString() };
+  return { ...values, kind: "open", sortOrder: 0, fields: [], tools: [] };
+}
 
 @Injectable()
 export class StagesService {
@@ -34,6 +46,15 @@ export class StagesService {
     return this.repository.listStages(tenant);
   }
 
+  async listStagePage(caller: Caller, query: PageQueryDto): Promise<StagePageDto> {
+    const page = parsePageRequest(query, [IntegerKeyType]);
+    const stages = await this.listStages(caller);
+    const remainingStages = stages.filter(
+      ({ sortOrder }) => sortOrder > Number(page.after?.[0] ?? -1),
+    );
+    return buildPage(remainingStages, page, ({ sortOrder }) => [String(sortOrder)]);
+  }
+
   /** Returns the stages, which no other transaction can change until this one ends. */
   async lockStages(tenant: Tenant, lock: StagesLock): Promise<StageDto[]> {
     await this.repository.lockStages(tenant, lock);
@@ -51,7 +72,7 @@ export class StagesService {
     const existing = await this.repository.findAuthor(caller, id);
     if (existing) {
       assertRepeatedByAuthor(caller, existing.createdBy);
-      return this.getStage(caller, id);
+      return stages.find((stage) => stage.id === id) ?? describeRemovedStage(caller, id, request);
     }
     const openStages = stages.filter(isOpenStage);
     if (openStages.length >= STAGE_LIMITS.openStages) {

@@ -1,10 +1,11 @@
 import { Injectable } from "@nestjs/common";
 import type { Caller } from "../access/caller.ts";
 import { assertInTeam } from "../access/visibility.ts";
-import { ApiError, InvalidFieldsError, requireFound } from "../common/api-error.ts";
+import { ApiError, requireFound } from "../common/api-error.ts";
 import type { PageQueryDto } from "../common/dto/page.dto.ts";
 import { IdType, TimestampType } from "../common/fields/index.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
+import { assertValidPeriod } from "../common/periods.ts";
 import type { ListWorkLogsDto } from "./dto/list-work-logs.dto.ts";
 import type { WorkLogDto, WorkLogPageDto } from "./dto/work-log.dto.ts";
 import { WorkLogReadingRepository } from "./work-log-reading.repository.ts";
@@ -21,9 +22,7 @@ export class WorkLogReadingService {
 
   async listTeamLogs(caller: Caller, query: ListWorkLogsDto): Promise<WorkLogPageDto> {
     if (query.authorId) assertInTeam(caller, query.authorId);
-    if (query.from && query.to && query.to < query.from) {
-      throw new InvalidFieldsError({ to: "The last day cannot be before the first" });
-    }
+    assertValidPeriod(query);
     const page = parsePageRequest(query, SORT_KEY_TYPES);
     return buildPage(await this.repository.listTeamLogs(caller, query, page), page, getSortKey);
   }

@@ -145,3 +145,18 @@ for (const [cause, endAccess] of Object.entries({
     assert.equal(await getFeedStatus(address), 404);
   });
 }
+
+test("the feed holds every event of a schedule with more than 1,000", async () => {
+  const company = await server.createCompany();
+  await server.query(
+    company,
+    `WITH created AS (
+       INSERT INTO event (organizer_id, title, type, start_at, end_at)
+       SELECT $1, 'Call', 'call', now() + n * interval '1 hour', now() + (n + 1) * interval '1 hour'
+       FROM generate_series(1, 1001) n RETURNING id, organizer_id)
+     INSERT INTO attendee (event_id, user_id, status) SELECT *, 'accepted' FROM created`,
+    [company.owner.id],
+  );
+  const { path } = await company.owner.post("/calendar/address");
+  assert.equal((await server.anonymous.get(path)).match(/^BEGIN:VEVENT/gm).length, 1001);
+});

@@ -91,3 +91,13 @@ test("a stage change is audited", async () => {
   );
   assert.deepEqual(entries, [{ description: "Changed stage Lead" }]);
 });
+
+test("the stages can be read a page at a time", async () => {
+  const { owner } = await server.createCompany();
+  const { nextCursor } = await owner.get("/stages?limit=4");
+  const { items } = await owner.get(`/stages?cursor=${nextCursor}`);
+  assert.deepEqual(
+    items.map(({ name }) => name),
+    ["Won", "Lost"],
+  );
+});
