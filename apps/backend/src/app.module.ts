@@ -3,12 +3,15 @@ import { ScheduleModule } from "@nestjs/schedule";
 import { AttentionModule } from "./attention/attention.module.ts";
 import { AuditModule } from "./audit/audit.module.ts";
 import { AuthModule } from "./auth/auth.module.ts";
+import { BulkChangesModule } from "./bulk-changes/bulk-changes.module.ts";
 import { CalendarModule } from "./calendar/calendar.module.ts";
 import { Clock } from "./common/clock.ts";
 import { CompaniesModule } from "./companies/companies.module.ts";
 import { ContactsModule } from "./contacts/contacts.module.ts";
 import { CoreModule } from "./core.module.ts";
 import { CustomersModule } from "./customers/customers.module.ts";
+import { DeletedRecordsModule } from "./deleted-records/deleted-records.module.ts";
+import { DuplicatesModule } from "./duplicates/duplicates.module.ts";
 import { EventsModule } from "./events/events.module.ts";
 import { ExportsModule } from "./exports/exports.module.ts";
 import { FiguresModule } from "./figures/figures.module.ts";
@@ -16,6 +19,7 @@ import { FollowUpsModule } from "./follow-ups/follow-ups.module.ts";
 import { GroupsModule } from "./groups/groups.module.ts";
 import { HealthModule } from "./health/health.module.ts";
 import { ImportsModule } from "./imports/imports.module.ts";
+import { LeaversModule } from "./leavers/leavers.module.ts";
 import { MaintenanceModule } from "./maintenance/maintenance.module.ts";
 import { NoticesModule } from "./notices/notices.module.ts";
 import { OpportunitiesModule } from "./opportunities/opportunities.module.ts";
@@ -37,10 +41,13 @@ import { WorkLogsModule } from "./work-logs/work-logs.module.ts";
     AttentionModule,
     AuditModule,
     AuthModule,
+    BulkChangesModule,
     CalendarModule,
     CompaniesModule,
     ContactsModule,
     CustomersModule,
+    DeletedRecordsModule,
+    DuplicatesModule,
     EventsModule,
     ExportsModule,
     FiguresModule,
@@ -48,6 +55,7 @@ import { WorkLogsModule } from "./work-logs/work-logs.module.ts";
     GroupsModule,
     HealthModule,
     ImportsModule,
+    LeaversModule,
     MaintenanceModule,
     NoticesModule,
     OpportunitiesModule,

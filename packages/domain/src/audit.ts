@@ -4,6 +4,7 @@ export const AUDIT_CATEGORY_LABELS = {
   owner_change: "Owner changes",
   deletion: "Deletions",
   merge: "Merges",
+  bulk_change: "Bulk changes",
   import: "Imports",
   export: "Exports",
   settings: "Settings",

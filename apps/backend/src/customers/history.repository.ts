@@ -27,7 +27,8 @@ function buildSourceQueries(caller: Caller): Record<HistoryCategory, Sql> {
         (SELECT display_name FROM app_user WHERE id = to_user_id), note, NULL::uuid
       FROM owner_change WHERE customer_id = c.id AND ${canReadChanges}`,
     fields: sql`
-      SELECT id, 'field_change', created_at, by_user_id, field, old_value, new_value, NULL, NULL::uuid
+      SELECT id, CASE field WHEN 'merge' THEN 'merge' ELSE 'field_change' END,
+        created_at, by_user_id, field, old_value, new_value, NULL, NULL::uuid
       FROM customer_field_change WHERE customer_id = c.id AND ${canReadChanges}
       UNION ALL SELECT c.id, 'created', c.created_at, c.created_by, NULL, NULL, NULL, NULL, NULL`,
   };

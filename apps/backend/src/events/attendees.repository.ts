@@ -1,9 +1,15 @@
 import { Injectable } from "@nestjs/common";
 import type { AttendanceStatus, AttendeeStatus, ReplyStatus } from "@roundbook/domain/events";
 import type { Caller, Tenant } from "../access/caller.ts";
-import { preparedSql } from "../database/sql.ts";
+import { preparedSql, sql } from "../database/sql.ts";
 
 export type Attendee = { userId: string; status: AttendeeStatus };
+
+/** The only definition of shared_customer_id, for `attendee a` of `event e`. */
+const SHARED_CUSTOMER_ID = sql`CASE
+  WHEN a.has_customer_grant AND a.status <> 'declined' AND a.user_id <> e.organizer_id
+    AND e.cancelled_at IS NULL
+  THEN e.customer_id END`;
 
 /** Every write needs the event's update lock, or an event created in the same transaction. */
 @Injectable()
@@ -72,14 +78,16 @@ export class AttendeesRepository {
       UPDATE attendee SET status = ${status} WHERE event_id = ${eventId} AND user_id = ${userId}`);
   }
 
-  /** The only writer of shared_customer_id. Call it after changing anything that it reads. */
+  /** Call after changing anything that SHARED_CUSTOMER_ID reads. */
   async refreshSharedCustomer(tenant: Tenant, eventId: string): Promise<void> {
     await tenant.db.execute(preparedSql`
-      UPDATE attendee a
-      SET shared_customer_id = CASE
-        WHEN a.has_customer_grant AND a.status <> 'declined' AND a.user_id <> e.organizer_id
-          AND e.cancelled_at IS NULL
-        THEN e.customer_id END
+      UPDATE attendee a SET shared_customer_id = ${SHARED_CUSTOMER_ID}
       FROM event e WHERE e.id = ${eventId} AND a.event_id = e.id`);
+  }
+
+  async refreshSharedCustomers(tenant: Tenant, eventIds: readonly string[]): Promise<void> {
+    await tenant.db.execute(sql`
+      UPDATE attendee a SET shared_customer_id = ${SHARED_CUSTOMER_ID}
+      FROM event e WHERE e.id = ANY(${eventIds}::uuid[]) AND a.event_id = e.id`);
   }
 }

@@ -10,6 +10,8 @@ import { EventAccessRepository } from "./event-access.repository.ts";
 import { EventAccessService } from "./event-access.service.ts";
 import { EventAnnouncerService } from "./event-announcer.service.ts";
 import { EventLinksService } from "./event-links.service.ts";
+import { EventTransfersRepository } from "./event-transfers.repository.ts";
+import { EventTransfersService } from "./event-transfers.service.ts";
 import { EventsController } from "./events.controller.ts";
 import { EventsRepository } from "./events.repository.ts";
 import { EventsService } from "./events.service.ts";
@@ -27,11 +29,13 @@ import { ScheduleService } from "./schedule.service.ts";
     EventAccessService,
     EventAnnouncerService,
     EventLinksService,
+    EventTransfersRepository,
+    EventTransfersService,
     EventsRepository,
     EventsService,
     ScheduleRepository,
     ScheduleService,
   ],
-  exports: [ScheduleService],
+  exports: [EventTransfersService, ScheduleService],
 })
 export class EventsModule {}

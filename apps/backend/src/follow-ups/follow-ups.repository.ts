@@ -4,6 +4,7 @@ import type { Caller, Tenant } from "../access/caller.ts";
 import { buildTeamCondition } from "../access/visibility.ts";
 import type { PageRequest } from "../common/paging.ts";
 import { buildAssignments, joinConditions, preparedSql, sql } from "../database/sql.ts";
+import { buildRecipientId, type WorkTransfer } from "../users/work-transfer.ts";
 import type { FollowUpDto } from "./dto/follow-up.dto.ts";
 import type { ListFollowUpsDto } from "./dto/list-follow-ups.dto.ts";
 import { buildFollowUpSelect, buildOpenFollowUpCondition } from "./follow-up-sql.ts";
@@ -96,5 +97,12 @@ export class FollowUpsRepository {
       UPDATE follow_up SET owner_id = ${toUserId}, assigned_at = ${tenant.now}
       WHERE customer_id = ANY(${customerIds}::uuid[]) AND done_at IS NULL
         AND owner_id <> ${toUserId}`);
+  }
+
+  transferOwned(tenant: Tenant, transfer: WorkTransfer): Promise<number> {
+    return tenant.db.execute(sql`
+      UPDATE follow_up f
+      SET owner_id = ${buildRecipientId(transfer, "f.customer_id")}, assigned_at = ${tenant.now}
+      WHERE f.owner_id = ${transfer.fromUserId} AND f.done_at IS NULL`);
   }
 }

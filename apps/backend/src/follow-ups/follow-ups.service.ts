@@ -6,6 +6,7 @@ import { ApiError } from "../common/api-error.ts";
 import { DateType, IdType } from "../common/fields/index.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
 import { CustomerAccessService } from "../customers/customer-access.service.ts";
+import type { WorkTransfer } from "../users/work-transfer.ts";
 import type { FollowUpDto, FollowUpPageDto } from "./dto/follow-up.dto.ts";
 import type { ListFollowUpsDto } from "./dto/list-follow-ups.dto.ts";
 import {
@@ -55,6 +56,11 @@ export class FollowUpsService {
   /** Returns the number moved. The customers must be locked. */
   transferOpen(tenant: Tenant, customerIds: readonly string[], toUserId: string): Promise<number> {
     return this.repository.transferOpen(tenant, customerIds, toUserId);
+  }
+
+  /** Moves a leaver's open follow-ups, and returns their number. */
+  transferOwned(tenant: Tenant, transfer: WorkTransfer): Promise<number> {
+    return this.repository.transferOwned(tenant, transfer);
   }
 
   /** Creates a log's follow-up, or gives it a new date and reopens it. */

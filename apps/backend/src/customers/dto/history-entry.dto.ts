@@ -5,6 +5,7 @@ import { EnumType, Field, IdType, StringType, TimestampType } from "../../common
 const HISTORY_KINDS = [
   "created",
   "field_change",
+  "merge",
   "visit",
   "stage_move",
   ...OWNER_CHANGE_KINDS,

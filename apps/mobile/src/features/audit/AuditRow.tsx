@@ -3,6 +3,7 @@ import { AUDIT_CATEGORY_LABELS, type AuditCategory } from "@roundbook/domain/aud
 import type { LucideIcon } from "lucide-react-native";
 import ArrowRightLeftIcon from "lucide-react-native/icons/arrow-right-left";
 import DownloadIcon from "lucide-react-native/icons/download";
+import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import LogInIcon from "lucide-react-native/icons/log-in";
 import MergeIcon from "lucide-react-native/icons/merge";
 import SettingsIcon from "lucide-react-native/icons/settings";
@@ -23,6 +24,7 @@ const CATEGORY_ICONS: Record<AuditCategory, LucideIcon> = {
   owner_change: ArrowRightLeftIcon,
   deletion: TrashIcon,
   merge: MergeIcon,
+  bulk_change: ListChecksIcon,
   import: UploadIcon,
   export: DownloadIcon,
   settings: SettingsIcon,

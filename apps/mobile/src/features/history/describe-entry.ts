@@ -4,6 +4,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ArrowRightLeftIcon from "lucide-react-native/icons/arrow-right-left";
 import KanbanIcon from "lucide-react-native/icons/kanban";
 import MapPinIcon from "lucide-react-native/icons/map-pin";
+import MergeIcon from "lucide-react-native/icons/merge";
 import PencilIcon from "lucide-react-native/icons/pencil";
 import PlusIcon from "lucide-react-native/icons/plus";
 import TimerResetIcon from "lucide-react-native/icons/timer-reset";
@@ -21,6 +22,8 @@ export function describeEntry({
   switch (kind) {
     case "created":
       return { icon: PlusIcon, title: "Customer created" };
+    case "merge":
+      return { icon: MergeIcon, title: "Duplicate merged in", change: oldValue };
     case "visit":
       return { icon: MapPinIcon, title: "Visit" };
     case "stage_move":
