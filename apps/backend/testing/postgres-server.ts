@@ -83,6 +83,6 @@ export async function dropDatabase(databaseName: string): Promise<void> {
   if (!(await hasOwnDatabase(databaseName))) return;
   await queryDatabase(
     getServerUrl(),
-    `DROP DATABASE ${escapeIdentifier(databaseName)} WITH (FORCE)`,
+    `DROP DATABASE IF EXISTS ${escapeIdentifier(databaseName)} WITH (FORCE)`,
   );
 }

@@ -27,6 +27,10 @@ export function parsePageRequest(query: PageQueryDto, keyTypes: FieldType[]): Pa
   return { limit, fetchCount: limit + 1, after };
 }
 
+export function encodeCursor(sortKey: string[]): string {
+  return Buffer.from(sortKey.join(KEY_SEPARATOR)).toString("base64url");
+}
+
 export function buildPage<Row>(
   rows: Row[],
   { limit }: PageRequest,
@@ -35,8 +39,6 @@ export function buildPage<Row>(
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
-    nextCursor: lastRow
-      ? Buffer.from(getSortKey(lastRow).join(KEY_SEPARATOR)).toString("base64url")
-      : null,
+    nextCursor: lastRow ? encodeCursor(getSortKey(lastRow)) : null,
   };
 }
