@@ -30,6 +30,13 @@ export function buildSortOrder(sort: CustomerSort, alias: string): Sql {
   return rawSql(`${alias}.${column} ${direction}, ${alias}.id ${direction}`);
 }
 
+/** The rows of `c` that follow the previous page. */
+export function buildCursorCondition(sort: CustomerSort, { after }: PageRequest): Sql {
+  if (!after) return sql`true`;
+  const { column, comparison } = SORT_KEYS[sort];
+  return sql`(c.${rawSql(column)}, c.id) ${rawSql(comparison)} (${after[0]}, ${after[1]})`;
+}
+
 // A scope is a condition on `customer c` that one index serves. IS TRUE hides a condition from the
 // planner, which would otherwise pick another index for it.
 
@@ -63,13 +70,11 @@ export function buildOrderedScan(
   scopes: Sql[],
   extraColumns: string[] = [],
 ): Sql {
-  const { column, comparison } = SORT_KEYS[sort];
-  const columns = rawSql(["id", column, ...extraColumns].join(", "));
+  const columns = rawSql(["id", SORT_KEYS[sort].column, ...extraColumns].join(", "));
   const condition = joinConditions([
     sql`c.deleted_at IS NULL`,
     buildCustomerMatch(caller, filters, "c"),
-    page.after &&
-      sql`(c.${rawSql(column)}, c.id) ${rawSql(comparison)} (${page.after[0]}, ${page.after[1]})`,
+    buildCursorCondition(sort, page),
   ]);
   const orderAndLimit = sql`ORDER BY ${buildSortOrder(sort, "c")} LIMIT ${page.fetchCount}`;
   const branches = scopes.map(

@@ -5,14 +5,18 @@ import { buildCustomerVisibility } from "../access/visibility.ts";
 import type { PageRequest } from "../common/paging.ts";
 import { joinSql, type Sql, sql } from "../database/sql.ts";
 import {
+  buildCursorCondition,
   buildIdScope,
   buildOrderedScan,
   buildSortOrder,
   buildVisibleScopes,
   type CustomerListRequest,
 } from "./customer-list-sql.ts";
-import { buildCustomerColumns, buildCustomerMatch } from "./customer-sql.ts";
-import type { CustomerFiltersDto } from "./dto/customer-filters.dto.ts";
+import {
+  buildCustomerColumns,
+  buildCustomerFilterCondition,
+  buildCustomerMatch,
+} from "./customer-sql.ts";
 import type { CustomerDto } from "./dto/customer.dto.ts";
 import type { TagDto } from "./dto/tag.dto.ts";
 
@@ -20,13 +24,34 @@ import type { TagDto } from "./dto/tag.dto.ts";
 export const INITIAL_PROBE_ROW_COUNT = 400;
 const PROBE_ROWS_PER_MATCH = 40;
 
-/** The ids that the search and tag indexes return, or undefined when neither filter is set. */
-function buildIndexedIdsQuery({ q = "", tag }: CustomerFiltersDto): Sql | undefined {
+/** Sorts the search index's matches first (OFFSET 0), and reads customers until the page is full. */
+function buildSortedSearch(
+  caller: Caller,
+  { filters, page }: CustomerListRequest,
+  terms: string[],
+): Sql {
+  return sql`
+    SELECT found.* FROM (
+      SELECT * FROM (SELECT id, name COLLATE "und-x-icu" FROM search_customers(${terms})) c
+      WHERE ${buildCursorCondition("name", page)} ORDER BY ${buildSortOrder("name", "c")} OFFSET 0
+    ) found
+    WHERE (SELECT ${buildCustomerFilterCondition(caller, filters, "c")} FROM customer c WHERE c.id = found.id)
+    ORDER BY ${buildSortOrder("name", "found")} LIMIT ${page.fetchCount}`;
+}
+
+/** Finds the page through the search and tag indexes. Undefined when neither filter is set. */
+function buildIndexedScan(caller: Caller, request: CustomerListRequest): Sql | undefined {
+  const { q = "", tag } = request.filters;
   const terms = parseSearchTerms(q);
-  const queries: Sql[] = [];
-  if (terms.length > 0) queries.push(sql`SELECT * FROM search_customer_ids(${terms})`);
-  if (tag) queries.push(sql`SELECT customer_id FROM customer_tag WHERE tag = ${tag}`);
-  return queries.length > 0 ? joinSql(queries, " INTERSECT ") : undefined;
+  if (terms.length === 0 && !tag) return undefined;
+  if (request.sort === "name" && !tag) return buildSortedSearch(caller, request, terms);
+
+  const idQueries: Sql[] = [];
+  if (terms.length > 0) idQueries.push(sql`SELECT id FROM search_customers(${terms})`);
+  if (tag) idQueries.push(sql`SELECT customer_id FROM customer_tag WHERE tag = ${tag}`);
+  return buildOrderedScan(caller, request, [
+    buildIdScope(caller, joinSql(idQueries, " INTERSECT ")),
+  ]);
 }
 
 /** LIMIT keeps this a primary-key lookup for each row of `page`. */
@@ -43,11 +68,12 @@ export class CustomerListRepository {
    */
   async listCustomers(caller: Caller, request: CustomerListRequest): Promise<CustomerDto[]> {
     const scopes = buildVisibleScopes(caller, request.filters);
-    const indexedIdsQuery = buildIndexedIdsQuery(request.filters);
-    if (!indexedIdsQuery) return this.scanScopes(caller, request, scopes);
+    const indexedScan = buildIndexedScan(caller, request);
+    if (!indexedScan)
+      return this.fetchPage(caller, request, buildOrderedScan(caller, request, scopes));
     return (
       (await this.probeScopes(caller, request, scopes)) ??
-      this.scanScopes(caller, request, [buildIdScope(caller, indexedIdsQuery)])
+      this.fetchPage(caller, request, indexedScan)
     );
   }
 
@@ -67,13 +93,13 @@ export class CustomerListRepository {
       LIMIT ${fetchCount}`);
   }
 
-  private scanScopes(
+  private fetchPage(
     caller: Caller,
     request: CustomerListRequest,
-    scopes: Sql[],
+    scan: Sql,
   ): Promise<CustomerDto[]> {
     return caller.db.queryRows(sql`
-      SELECT detail.* FROM (${buildOrderedScan(caller, request, scopes)}) page ${buildDetailJoin(caller)}
+      SELECT detail.* FROM (${scan}) page ${buildDetailJoin(caller)}
       ORDER BY ${buildSortOrder(request.sort, "page")}`);
   }
 

@@ -92,7 +92,7 @@ for (const [viewerIndex, [viewerName, viewer]] of Object.entries(viewers).entrie
 test("the search function returns no customer of another company", async () => {
   const otherCompany = await server.createCompany();
   const { id } = await createCustomer(otherCompany.owner, { name: "Acme" });
-  const rows = await server.query(otherCompany, "SELECT search_customer_ids('{acme}') AS id");
+  const rows = await server.query(otherCompany, "SELECT id FROM search_customers('{acme}')");
   assert.deepEqual(rows, [{ id }]);
 });
 
