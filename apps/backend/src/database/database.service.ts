@@ -107,10 +107,7 @@ export class DatabaseService implements OnApplicationShutdown {
         rowMode: "array",
       });
       result = await work(db, (results as [unknown, QueryArrayResult])[1]);
-      // COMMIT of a transaction in which a statement failed rolls back without an error.
-      const { command } = await client.query("COMMIT");
-      if (command !== "COMMIT")
-        throw new Error("Transaction rolled back: a statement error was caught");
+      await db.commit();
     } catch (error) {
       await client.query("ROLLBACK").then(
         () => client.release(),

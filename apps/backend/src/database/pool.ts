@@ -55,6 +55,7 @@ export function createPool(databaseUrl: string, size: number, createSocket: () =
     connectionString: databaseUrl,
     fallback_application_name: "roundbook",
     max: size,
+    pipeline: true, // For Transaction.enqueue.
     stream: createSocket,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 0,

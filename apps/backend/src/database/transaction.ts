@@ -24,6 +24,7 @@ export function mapRows<Row>({ fields, rows }: QueryArrayResult<unknown[]>): Row
 /** An open transaction on one connection. Await each statement before sending the next. */
 export class Transaction {
   readonly commitCallbacks: (() => void)[] = [];
+  private firstError: Error | undefined;
 
   constructor(readonly client: PoolClient) {}
 
@@ -54,6 +55,21 @@ export class Transaction {
     return rowCount ?? 0;
   }
 
+  /**
+   * Sends a statement whose result nobody reads, without waiting for it. It still runs before every
+   * later statement, and its error is thrown by the next awaited one or by the commit.
+   */
+  enqueue(statement: Sql): void {
+    this.sendStatement(statement).catch(() => undefined);
+  }
+
+  async commit(): Promise<void> {
+    // COMMIT of a transaction in which a statement failed rolls back without an error.
+    const { command } = await this.client.query("COMMIT");
+    if (command === "COMMIT") return;
+    throw this.firstError ?? new Error("Transaction rolled back: a statement error was caught");
+  }
+
   /** Runs `callback` after a successful commit, and never after a rollback. */
   onCommit(callback: () => void): void {
     this.commitCallbacks.push(callback);
@@ -63,6 +79,11 @@ export class Transaction {
     const values: unknown[] = [];
     const text = statement.render(values);
     const name = statement.isPrepared ? getStatementName(text) : undefined;
-    return this.client.query<unknown[]>({ text, values, name, rowMode: "array" });
+    return this.client
+      .query<unknown[]>({ text, values, name, rowMode: "array" })
+      .catch((error: Error) => {
+        // After one statement has failed, PostgreSQL refuses the rest without naming the cause.
+        throw (this.firstError ??= error);
+      });
   }
 }

@@ -18,12 +18,8 @@ export class IdempotencyRepository {
       DELETE FROM idempotent_request WHERE user_id = ${caller.userId} AND fingerprint = ${fingerprint}`);
   }
 
-  async saveResponse(
-    caller: Caller,
-    fingerprint: Buffer,
-    encryptedResponse: Buffer,
-  ): Promise<void> {
-    await caller.db.execute(preparedSql`
+  saveResponse(caller: Caller, fingerprint: Buffer, encryptedResponse: Buffer): void {
+    caller.db.enqueue(preparedSql`
       UPDATE idempotent_request SET encrypted_response = ${encryptedResponse}
       WHERE user_id = ${caller.userId} AND fingerprint = ${fingerprint}`);
   }

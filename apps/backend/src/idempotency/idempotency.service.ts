@@ -39,7 +39,7 @@ export class IdempotencyService {
       throw error;
     });
     const encrypted = createCipheriv(CIPHER, cipherKey, iv).update(JSON.stringify({ result }));
-    await this.repository.saveResponse(caller, fingerprint, encrypted);
+    this.repository.saveResponse(caller, fingerprint, encrypted);
     return result;
   }
 }
