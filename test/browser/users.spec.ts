@@ -88,7 +88,8 @@ test("a deactivated user's open app returns to Sign-in until they are reactivate
   const ownerPage = await openPage(t, owner, "/settings");
   const page = await openPage(t, admin, `/settings/users/${owner.id}`);
   await pressButton(page, "Deactivate");
-  await pressButton(page.getByRole("dialog"), "Deactivate");
+  await waitForText(page, "There is no work to share out");
+  await pressButton(page, "Deactivate");
   await waitForText(ownerPage, "Account disabled");
   await pressButton(page, "Reactivate");
   await findButton(page, "Deactivate").waitFor();

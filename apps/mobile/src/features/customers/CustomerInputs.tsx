@@ -4,14 +4,22 @@ import { SelectField } from "@/components/forms/SelectField";
 import { TextField } from "@/components/forms/TextField";
 import type { AppForm } from "@/components/forms/use-app-form";
 import { Grid } from "@/components/layout/Grid";
+import { MatchWarning } from "../duplicates/MatchWarning";
+import { useCustomerMatches } from "../duplicates/use-customer-matches";
 import { useGroupOptions } from "../groups/group-queries";
 import type { CustomerValues } from "./customer-values";
 import { TagsField } from "./TagsField";
 
-type CustomerInputsProps = { form: AppForm<CustomerValues>; ownerField?: ReactNode };
+type CustomerInputsProps = {
+  form: AppForm<CustomerValues>;
+  /** Absent for a new customer. */
+  customerId?: string;
+  ownerField?: ReactNode;
+};
 
-export function CustomerInputs({ form, ownerField }: CustomerInputsProps): ReactNode {
+export function CustomerInputs({ form, customerId, ownerField }: CustomerInputsProps): ReactNode {
   const groupOptions = [{ value: "", label: "No group" }, ...useGroupOptions()];
+  const { nameMatches, otherMatches } = useCustomerMatches(form, customerId);
   return (
     <>
       <TextField
@@ -21,6 +29,7 @@ export function CustomerInputs({ form, ownerField }: CustomerInputsProps): React
         autoCapitalize="words"
         autoCorrect={false}
       />
+      <MatchWarning matches={nameMatches} />
       <Grid wideColumns={ownerField ? 2 : 1}>
         <SelectField form={form} name="groupId" label="Group" options={groupOptions} />
         {ownerField}
@@ -43,6 +52,7 @@ export function CustomerInputs({ form, ownerField }: CustomerInputsProps): React
           autoCorrect={false}
         />
       </Grid>
+      <MatchWarning matches={otherMatches} />
       <TagsField form={form} />
       <TextField
         form={form}

@@ -25,7 +25,8 @@ export function CustomerMenu({ customer, onOpenSheet }: CustomerMenuProps): Reac
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
-      message: "It disappears from every list. Its past wins still count.",
+      message:
+        "It disappears from every list. Its past wins still count, and a manager can restore it.",
       confirmLabel: "Delete",
       isDestructive: true,
     });

@@ -12,7 +12,11 @@ import type { Customer } from "./customer-queries";
 import { LastVisit } from "./LastVisit";
 import { useOwnerLabel } from "./use-owner-label";
 
-export type CustomerRowProps = { customer: Customer; onPress: () => void };
+export type CustomerRowProps = {
+  customer: Customer;
+  onPress: () => void;
+  onLongPress?: () => void;
+};
 
 export function CustomerRowActions({ customer }: { customer: Customer }): ReactNode {
   return (
@@ -24,13 +28,14 @@ export function CustomerRowActions({ customer }: { customer: Customer }): ReactN
   );
 }
 
-export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactNode {
+export function CustomerRow({ customer, onPress, onLongPress }: CustomerRowProps): ReactNode {
   const { tw } = useTheme();
   const today = useCompanyToday();
   const ownerLabel = useOwnerLabel(customer);
   // Beside a Claim button there is no room for the date, which then moves under the name.
   const hasClaimButton = customer.ownerId === null;
-  const hasVisitStatus = Boolean(customer.lastVisitAt ?? customer.syncStatus) || isVisitOverdue(customer, today);
+  const hasVisitStatus =
+    Boolean(customer.lastVisitAt ?? customer.syncStatus) || isVisitOverdue(customer, today);
   const lastVisit = <LastVisit customer={customer} />;
   return (
     <ListRow
@@ -40,6 +45,7 @@ export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactNode 
       trailing={!hasClaimButton && <View style={tw`items-end gap-0.5`}>{lastVisit}</View>}
       actions={<CustomerRowActions customer={customer} />}
       onPress={onPress}
+      onLongPress={onLongPress}
     >
       {hasClaimButton && hasVisitStatus && (
         <View style={tw`flex-row flex-wrap items-center gap-1.5`}>{lastVisit}</View>

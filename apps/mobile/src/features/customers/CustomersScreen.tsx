@@ -6,6 +6,12 @@ import { useHasMultipleColumns } from "@/components/layout/Grid";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { formatNumber } from "@/lib/format/numbers";
+import { BulkActions } from "../bulk-changes/BulkActions";
+import { SelectableCustomerRow } from "../bulk-changes/SelectableCustomerRow";
+import { SelectAllCheckbox } from "../bulk-changes/SelectAllCheckbox";
+import { SelectionHeaderActions } from "../bulk-changes/SelectionHeaderActions";
+import { useCustomerSelection } from "../bulk-changes/use-customer-selection";
 import { type Customer, useCustomersQuery } from "./customer-queries";
 import { CustomerFilterChips } from "./CustomerFilterChips";
 import { CustomerListActions } from "./CustomerListActions";
@@ -22,12 +28,21 @@ export function CustomersScreen(): ReactNode {
   const isTable = useHasMultipleColumns();
   const { filters, sort, clearFilters } = useListParams();
   const { query, customers } = useCustomersQuery({ ...filters, sort });
+  const selection = useCustomerSelection(filters);
   const Row = isTable ? CustomerTableRow : CustomerRow;
 
   const renderRow = (customer: Customer, index: number): ReactNode => (
     <>
       {isTable && index === 0 && <CustomerTableHead />}
-      <Row customer={customer} onPress={() => router.push(`/customers/${customer.id}`)} />
+      {selection.isActive ? (
+        <SelectableCustomerRow customer={customer} selection={selection} isTable={isTable} />
+      ) : (
+        <Row
+          customer={customer}
+          onPress={() => router.push(`/customers/${customer.id}`)}
+          onLongPress={() => selection.start(customer)}
+        />
+      )}
     </>
   );
   const emptyState = Object.values(filters).some(Boolean) ? (
@@ -48,13 +63,23 @@ export function CustomersScreen(): ReactNode {
 
   return (
     <Screen
-      title="Customers"
+      title={selection.isActive ? `${formatNumber(selection.count)} selected` : "Customers"}
       layout="fixed"
-      actions={<CustomerListActions />}
-      createAction={{ label: "New customer", onPress: openCustomerForm }}
+      actions={
+        selection.isActive ? (
+          <SelectionHeaderActions selection={selection} />
+        ) : (
+          <CustomerListActions onSelect={() => selection.start()} />
+        )
+      }
+      createAction={
+        selection.isActive ? undefined : { label: "New customer", onPress: openCustomerForm }
+      }
+      footer={selection.isActive && <BulkActions selection={selection} />}
     >
       <CustomerSearchBox />
       <CustomerFilterChips />
+      {selection.isActive && <SelectAllCheckbox selection={selection} />}
       <PagedList
         // A new filter starts at the top.
         key={JSON.stringify([filters, sort])}

@@ -33,7 +33,7 @@ function EditCustomerForm({ customer }: { customer: Customer }): ReactNode {
       draftKey={`customer:${id}`}
       needsConnection
     >
-      <CustomerInputs form={form} />
+      <CustomerInputs form={form} customerId={id} />
     </FormScreen>
   );
 }

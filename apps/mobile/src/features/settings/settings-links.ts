@@ -1,7 +1,9 @@
 import type { Role } from "@roundbook/domain/roles";
 import type { LucideIcon } from "lucide-react-native";
+import ArchiveRestoreIcon from "lucide-react-native/icons/archive-restore";
 import BuildingIcon from "lucide-react-native/icons/building";
 import CalendarSyncIcon from "lucide-react-native/icons/calendar-sync";
+import CopyIcon from "lucide-react-native/icons/copy";
 import DownloadIcon from "lucide-react-native/icons/download";
 import FoldersIcon from "lucide-react-native/icons/folders";
 import KanbanIcon from "lucide-react-native/icons/kanban";
@@ -60,6 +62,18 @@ export const SETTINGS_SECTIONS: { title: string; minimumRole: Role; links: Setti
         subtitle: "Claim limit and return of idle customers",
         icon: TimerResetIcon,
         href: "/settings/pool-rules",
+      },
+      {
+        title: "Duplicates",
+        subtitle: "Review and merge customers entered twice",
+        icon: CopyIcon,
+        href: "/settings/duplicates",
+      },
+      {
+        title: "Deleted records",
+        subtitle: "Restore customers and opportunities",
+        icon: ArchiveRestoreIcon,
+        href: "/settings/deleted",
       },
       {
         title: "Import",

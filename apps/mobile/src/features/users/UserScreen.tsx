@@ -14,6 +14,7 @@ import { showErrorToast } from "@/components/overlays/feedback";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { useTheme } from "@/components/theme/use-theme";
 import { useSession } from "@/lib/session/account-context";
+import { HeldWorkNotice } from "../leavers/HeldWorkNotice";
 import { OwnSecurityCard } from "../profile/OwnSecurityCard";
 import { DeactivateUserButton } from "./DeactivateUserButton";
 import { DevicesCard } from "./DevicesCard";
@@ -87,6 +88,7 @@ export function UserScreen(): ReactNode {
     <Screen backTo="/settings/users" actions={actions}>
       <UserHeading name={user.displayName} detail={ROLE_LABELS[user.role]} />
       {!user.active && <DeactivatedNotice user={user} />}
+      {!user.active && <HeldWorkNotice userId={id} />}
       <Grid wideColumns={2}>
         <View style={tw.style(isWide ? "gap-4" : "gap-3")}>
           <DetailsCard user={user} />

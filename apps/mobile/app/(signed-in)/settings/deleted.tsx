@@ -1,0 +1,1 @@
+export { DeletedRecordsScreen as default } from "@/features/deleted-records/DeletedRecordsScreen";
