@@ -18,8 +18,12 @@ function scheduleVisit(
   dayOffset: number,
   hour: number,
 ): void {
-  const { title, summary, outcome, nextStep } = timeline.random.pickItem(VISIT_STORIES);
-  const type = timeline.random.generateBoolean(0.2) ? "call" : "visit";
+  // Each hour draws on stories of its own, so one day never repeats a title.
+  const stories = VISIT_STORIES.filter(
+    (_story, index) => START_HOURS[index % START_HOURS.length] === hour,
+  );
+  const { title, summary, outcome, nextStep } = timeline.random.pickItem(stories);
+  const type = title === "Price review" ? "call" : "visit";
   const hasFollowUp = timeline.random.generateBoolean(0.6);
   let eventId: string;
   let workLogId: string;
@@ -61,12 +65,13 @@ export function scheduleDemoVisits(
 ): void {
   const { random } = timeline;
   for (let dayOffset = FIRST_DAY_OFFSET; dayOffset <= LAST_DAY_OFFSET; dayOffset += 1) {
-    for (const hour of START_HOURS) {
+    const firstIndex = customers.indexOf(random.pickSkewedItem(customers));
+    for (const [slotIndex, hour] of START_HOURS.entries()) {
+      const customer = customers[(firstIndex + slotIndex) % customers.length] as CustomerDto;
       // Today is always full, so that Home has events to show.
       const isBooked =
         dayOffset === 0 || (!isWeekend(getDemoTime(dayOffset)) && random.generateBoolean(0.3));
-      if (isBooked)
-        scheduleVisit(timeline, owner, random.pickSkewedItem(customers), dayOffset, hour);
+      if (isBooked) scheduleVisit(timeline, owner, customer, dayOffset, hour);
     }
   }
 }

@@ -1,0 +1,42 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { ApiClient } from "../../apps/backend/testing/api-client.ts";
+import { startTestServer } from "../../apps/backend/testing/test-server.ts";
+import { loadDemoCompanies } from "../../dev/demo/load-demo.ts";
+import {
+  ADMIN,
+  DEMO_COMPANY,
+  DEMO_PASSWORD,
+  LEAVER_ACCOUNT,
+  SUSPENDED_COMPANY,
+} from "../../dev/demo/test-logins.ts";
+
+const server = await startTestServer();
+await loadDemoCompanies(server.databaseUrl);
+
+async function signIn(companyCode: string, account: string) {
+  const login = { companyCode, account, password: DEMO_PASSWORD };
+  return (await server.anonymous.send("POST", "/auth/login", login)).body;
+}
+
+for (const path of [
+  "/attention",
+  "/watch-list",
+  "/invitations",
+  "/notices",
+  "/follow-ups",
+  "/opportunities",
+]) {
+  test(`the demo salesperson has items at ${path}`, async () => {
+    const { token } = await signIn(DEMO_COMPANY.code, "m.okafor");
+    assert.notDeepEqual((await new ApiClient(server.url, token).get(path)).items, []);
+  });
+}
+
+test("the demo leaver is disabled", async () => {
+  assert.equal((await signIn(DEMO_COMPANY.code, LEAVER_ACCOUNT)).code, "account_disabled");
+});
+
+test("the suspended demo company is refused", async () => {
+  assert.equal((await signIn(SUSPENDED_COMPANY.code, ADMIN.account)).code, "subscription_inactive");
+});
