@@ -76,5 +76,8 @@ export default tseslint.config(
       ],
     },
   },
-  { files: ["apps/mobile/*.config.js"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  {
+    files: ["apps/mobile/*.config.cjs"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
 );
