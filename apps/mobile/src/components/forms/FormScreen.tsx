@@ -1,6 +1,5 @@
-import { type Href, useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
-import { type ReactNode, useRef } from "react";
+import type { Href } from "expo-router";
+import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { goBack } from "@/lib/navigation";
 import { Card } from "../display/Card";
@@ -11,22 +10,8 @@ import { type FormFrameProps, useFormFrame } from "./use-form-frame";
 export function FormScreen<Values extends FieldValues>(
   props: FormFrameProps<Values> & { backTo: Href },
 ): ReactNode {
-  const { form, title, subtitle, backTo, onSaved = () => goBack(backTo), children } = props;
-  const navigation = useNavigation();
-  const isSaved = useRef(false);
-  const frame = useFormFrame(props, {
-    onCancel: () => goBack(backTo),
-    onSaved: (values) => {
-      isSaved.current = true;
-      return onSaved(values);
-    },
-  });
-
-  usePreventRemove(form.isDirty, ({ data }) => {
-    if (isSaved.current) navigation.dispatch(data.action);
-    else
-      void frame.confirmDiscard().then((canLeave) => canLeave && navigation.dispatch(data.action));
-  });
+  const { title, subtitle, backTo, onSaved = () => goBack(backTo), children } = props;
+  const frame = useFormFrame(props, { onCancel: () => goBack(backTo), onSaved });
 
   return (
     <Screen

@@ -7,8 +7,13 @@ import { type FormFrameProps, useFormFrame } from "./use-form-frame";
 export function FormSheet<Values extends FieldValues>(
   props: FormFrameProps<Values> & { onClose: () => void },
 ): ReactNode {
-  const { title, subtitle, onClose, onSaved = () => onClose(), children } = props;
-  const frame = useFormFrame(props, { onCancel: requestClose, onSaved });
+  const { form, title, subtitle, onClose, onSaved = () => onClose(), children } = props;
+  // A submit can itself leave the screen, as removing a stage does.
+  const frame = useFormFrame(props, {
+    onCancel: requestClose,
+    onSaved,
+    canLeave: form.isSubmitting,
+  });
 
   function requestClose(): void {
     void frame.confirmDiscard().then((canLeave) => canLeave && onClose());

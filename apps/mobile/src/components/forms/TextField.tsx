@@ -1,5 +1,5 @@
 import { type TextRule, validateText } from "@roundbook/domain/text-rules";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Input, type InputProps } from "../controls/Input";
 import { FieldFrame } from "./FieldFrame";
@@ -21,6 +21,12 @@ export function TextField<Values extends FieldValues>({
     { form, name },
     (text) => validateText(rule, text),
   );
+  const { textLabelsByName } = form;
+  useEffect(() => {
+    textLabelsByName.set(name, rule.label);
+    return () => void textLabelsByName.delete(name);
+  }, [textLabelsByName, name, rule.label]);
+
   return (
     <FieldFrame
       label={rule.label}

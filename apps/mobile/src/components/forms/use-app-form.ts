@@ -26,6 +26,8 @@ export type AppForm<Values extends FieldValues> = {
   fields: UseFormReturn<Values>;
   /** The names of the fields on screen, which can show an error of their own. */
   visibleFieldNames: Set<string>;
+  /** The text fields on screen, from which a draft gets its readable text. */
+  textLabelsByName: Map<string, string>;
   isDirty: boolean;
   isSubmitting: boolean;
   error?: { message: string; isConflict: boolean };
@@ -44,6 +46,7 @@ export function useAppForm<Values extends FieldValues>({
   const fields = useForm<Values>({ defaultValues: values as DefaultValues<Values> });
   const { isDirty, isSubmitting } = fields.formState;
   const [visibleFieldNames] = useState(() => new Set<string>());
+  const [textLabelsByName] = useState(() => new Map<string, string>());
   const [error, setError] = useState<AppForm<Values>["error"]>();
   const [theirValues, setTheirValues] = useState<Partial<Values>>({});
 
@@ -95,6 +98,7 @@ export function useAppForm<Values extends FieldValues>({
   return {
     fields,
     visibleFieldNames,
+    textLabelsByName,
     isDirty,
     isSubmitting,
     error,

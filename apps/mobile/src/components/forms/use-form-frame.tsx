@@ -1,27 +1,31 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
 import type { FieldValues } from "react-hook-form";
 import { View } from "react-native";
+import { preventTabClose } from "@/lib/platform/browser-tabs";
 import { Button } from "../controls/Button";
 import { Notice } from "../display/Notice";
 import { requestConfirmation } from "../overlays/feedback";
 import { useTheme } from "../theme/use-theme";
 import { FormError } from "./FormError";
-import type { AppForm } from "./use-app-form";
-import { useDraft } from "./use-draft";
+import { type DraftOptions, useDraft } from "./use-draft";
 
-export type FormFrameProps<Values extends FieldValues> = PropsWithChildren<{
-  form: AppForm<Values>;
-  title: string;
-  subtitle?: string;
+export type FormFrameProps<Values extends FieldValues> = PropsWithChildren<DraftOptions<Values>> & {
   submitLabel?: string;
   cancelLabel?: string;
   /** For a write that cannot be queued. */
   needsConnection?: boolean;
-  /** Makes half-written text survive the app being killed. Unique per record: `work-log:${eventId}`. */
-  draftKey?: string;
   /** Runs after a successful submit. By default the form closes. */
   onSaved?: (values: Values) => unknown;
-}>;
+};
+
+type FormFrameOptions<Values> = {
+  onCancel: () => unknown;
+  onSaved: (values: Values) => unknown;
+  /** Lets the route be removed without a question. */
+  canLeave?: boolean;
+};
 
 type FormFrame = {
   draftNotice: ReactNode;
@@ -32,47 +36,58 @@ type FormFrame = {
 
 /** What FormScreen and FormSheet share: the draft, the footer and the question before leaving. */
 export function useFormFrame<Values extends FieldValues>(
-  {
-    form,
-    submitLabel = "Save",
-    cancelLabel = "Cancel",
-    needsConnection,
-    draftKey,
-  }: FormFrameProps<Values>,
-  handlers: { onCancel: () => unknown; onSaved: (values: Values) => unknown },
+  props: FormFrameProps<Values>,
+  { onCancel, onSaved, canLeave }: FormFrameOptions<Values>,
 ): FormFrame {
+  const { form, submitLabel = "Save", cancelLabel = "Cancel", needsConnection, draftKey } = props;
   const { tw, isWide } = useTheme();
-  const draft = useDraft(form.fields, draftKey);
+  const navigation = useNavigation();
+  const draft = useDraft(props);
+  const isSaved = useRef(false);
+
+  const canLoseChanges = form.isDirty && (!draftKey || draft.hasSaveFailed);
+  useEffect(() => (canLoseChanges ? preventTabClose() : undefined), [canLoseChanges]);
 
   const saveForm = async (): Promise<void> => {
     if (!(await form.submit())) return;
+    isSaved.current = true;
     await draft.discard();
-    handlers.onSaved(form.fields.getValues());
+    onSaved(form.fields.getValues());
   };
 
   const confirmDiscard = async (): Promise<boolean> => {
-    const canLeave =
-      !form.isDirty ||
-      (await requestConfirmation({
-        title: "Discard your changes?",
-        message: "What you entered here has not been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      }));
-    if (canLeave) await draft.discard();
-    return canLeave;
+    if (!form.isDirty) return true;
+    const isConfirmed = await requestConfirmation({
+      title: "Discard your changes?",
+      message: "What you entered here has not been saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      isDestructive: true,
+    });
+    if (isConfirmed) await draft.discard();
+    return isConfirmed;
   };
+
+  // For a sheet this guards the screen under it, which a browser's Back button can remove.
+  usePreventRemove(form.isDirty, ({ data }) => {
+    if (isSaved.current || canLeave) navigation.dispatch(data.action);
+    else
+      void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
 
   return {
     confirmDiscard,
-    draftNotice: draft.isRestored && <Notice message="Your unsaved draft was restored" />,
+    draftNotice: draft.hasSaveFailed ? (
+      <Notice tone="warning" message="This device has no space left to keep a draft" />
+    ) : (
+      draft.isRestored && <Notice message="Your unsaved draft was restored" />
+    ),
     // The error sits beside the button, where it is seen however far the form is scrolled.
     footer: (
       <View style={tw`flex-1 gap-2`}>
         <FormError form={form} />
         <View style={tw`flex-row justify-end gap-2`}>
-          <Button variant="secondary" label={cancelLabel} onPress={handlers.onCancel} />
+          <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
           <Button
             label={submitLabel}
             onPress={saveForm}

@@ -1,15 +1,15 @@
 import type { ContactDto } from "@roundbook/backend/contacts/dto/contact.dto";
-import { CONTACT_RULES } from "@roundbook/domain/customers";
 import { type ReactNode, useState } from "react";
 import { FormSheet } from "@/components/forms/FormSheet";
-import { TextField } from "@/components/forms/TextField";
 import { useAppForm } from "@/components/forms/use-app-form";
 import { contactsApi } from "@/lib/api/resources/contacts";
 import { generateId } from "@/lib/ids";
 import { useSubmitWrite } from "@/lib/offline/use-outbox";
 import type { Customer } from "../customers/customer-queries";
 import { useUpdateContactMutation } from "./contact-queries";
-import { buildCreateContactWrite, type ContactValues } from "./contact-writes";
+import { toContactValues } from "./contact-values";
+import { buildCreateContactWrite } from "./contact-writes";
+import { ContactInputs } from "./ContactInputs";
 
 type ContactFormSheetProps = {
   customer: Customer;
@@ -17,16 +17,6 @@ type ContactFormSheetProps = {
   contact?: ContactDto;
   onClose: () => void;
 };
-
-function toContactValues(contact?: ContactDto): ContactValues & { updatedAt: string } {
-  return {
-    name: contact?.name ?? "",
-    title: contact?.title ?? "",
-    phone: contact?.phone ?? "",
-    email: contact?.email ?? "",
-    updatedAt: contact?.updatedAt ?? "",
-  };
-}
 
 export function ContactFormSheet({ customer, contact, onClose }: ContactFormSheetProps): ReactNode {
   const [id] = useState(() => contact?.id ?? generateId());
@@ -48,23 +38,7 @@ export function ContactFormSheet({ customer, contact, onClose }: ContactFormShee
       needsConnection={contact !== undefined}
       onClose={onClose}
     >
-      <TextField
-        form={form}
-        name="name"
-        rule={CONTACT_RULES.name}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <TextField form={form} name="title" rule={CONTACT_RULES.title} />
-      <TextField form={form} name="phone" rule={CONTACT_RULES.phone} inputMode="tel" />
-      <TextField
-        form={form}
-        name="email"
-        rule={CONTACT_RULES.email}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <ContactInputs form={form} />
     </FormSheet>
   );
 }

@@ -24,6 +24,7 @@ export function buildCreateContactWrite(
     dependsOn: [customerId],
     title: `New contact: ${fields.name}`,
     text: Object.values(fields).filter(Boolean).join("\n"),
+    record: { resource: "contact", fields: preview },
     previews: [{ resource: "contact", recordId: id, fields: preview, isNew: true }],
   };
 }

@@ -29,6 +29,7 @@ export function buildCreateCustomerWrite(
     recordId: id,
     title: `New customer: ${name}`,
     text: [name, address, phone, taxId, tags.join(", "), keyNotes].filter(Boolean).join("\n"),
+    record: { resource: "customer", fields: preview },
     previews: [{ resource: "customer", recordId: id, fields: preview, isNew: true }],
   };
 }

@@ -94,6 +94,7 @@ export function buildCreateEventWrite(
     path: "/events",
     body: { ...buildBody(values), id, followUpId: followUpId || null },
     dependsOn: [values.customerId, followUpId].filter(Boolean),
+    record: { resource: "event", fields: fields as EventDto },
     previews,
   };
 }
@@ -114,6 +115,7 @@ export function buildUpdateEventWrite(
     path: `/events/${event.id}`,
     body: { ...buildBody(changedValues), updatedAt: values.updatedAt },
     dependsOn: [values.customerId].filter(Boolean),
+    record: { resource: "event", fields: { ...event, ...fields } },
     previews: [{ resource: "event", recordId: event.id, fields }],
   };
 }

@@ -68,6 +68,7 @@ export function MoveForm({
       subtitle={subtitle}
       submitLabel={error instanceof ApiError && !error.isRefusal ? "Retry" : "Submit and move"}
       draftKey={`stage-report:${opportunity.id}:${target.id}`}
+      draftSheet={{ name: "stageReport", opportunityId: opportunity.id, stageId: target.id }}
       needsConnection
       onClose={onClose}
       onSaved={() => {

@@ -27,6 +27,7 @@ export function HandoverSheet({ customer, toUserId = "", onClose }: HandoverShee
       subtitle={customer.name}
       submitLabel="Hand over"
       draftKey={`handover:${customer.id}`}
+      draftSheet={{ name: "handover", customerId: customer.id }}
       needsConnection
       onClose={onClose}
     >

@@ -9,10 +9,12 @@ import HouseIcon from "lucide-react-native/icons/house";
 import InboxIcon from "lucide-react-native/icons/inbox";
 import KanbanIcon from "lucide-react-native/icons/kanban";
 import NotebookPenIcon from "lucide-react-native/icons/notebook-pen";
+import SendIcon from "lucide-react-native/icons/send";
 import SettingsIcon from "lucide-react-native/icons/settings";
 import StarIcon from "lucide-react-native/icons/star";
 import type { ComponentType } from "react";
 import { InboxBadge } from "../inbox/InboxBadge";
+import { OutboxBadge } from "../outbox/OutboxBadge";
 
 export type Destination = {
   label: string;
@@ -36,6 +38,7 @@ export const DESTINATIONS: Destination[] = [
   { label: "Invitations", href: "/invitations", icon: InboxIcon, Badge: InboxBadge },
   { label: "Dashboard", href: "/dashboard", icon: ChartColumnIcon },
   { label: "Team logs", href: "/team-logs", icon: NotebookPenIcon, minimumRole: "manager" },
+  { label: "Outbox", href: "/outbox", icon: SendIcon, Badge: OutboxBadge },
   { label: "Settings", href: "/settings", icon: SettingsIcon },
 ];
 

@@ -1,9 +1,5 @@
-import { VISIT_RULES } from "@roundbook/domain/work-logs";
-import { isFuture } from "date-fns/isFuture";
 import { type ReactNode, useEffect, useState } from "react";
-import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormSheet } from "@/components/forms/FormSheet";
-import { TextField } from "@/components/forms/TextField";
 import { useAppForm } from "@/components/forms/use-app-form";
 import { showToast } from "@/components/overlays/feedback";
 import { visitsApi } from "@/lib/api/resources/visits";
@@ -14,14 +10,8 @@ import { useSubmitWrite } from "@/lib/offline/use-outbox";
 import { DeleteVisitButton } from "./DeleteVisitButton";
 import { useLoggingContext } from "./use-logging-context";
 import type { Visit } from "./visit-queries";
-import {
-  buildCreateVisitWrite,
-  buildUpdateVisitWrite,
-  type VisitedCustomer,
-  type VisitValues,
-} from "./visit-writes";
-
-type VisitFormValues = VisitValues & { updatedAt: string };
+import { buildCreateVisitWrite, buildUpdateVisitWrite, type VisitedCustomer } from "./visit-writes";
+import { type VisitFormValues, VisitInputs } from "./VisitInputs";
 
 type VisitFormSheetProps = {
   customer: VisitedCustomer;
@@ -43,7 +33,8 @@ export function VisitFormSheet({
   onSaved,
 }: VisitFormSheetProps): ReactNode {
   const context = useLoggingContext(customer.id);
-  const submitWrite = useSubmitWrite();
+  const draftKey = `visit:${visit?.id ?? customer.id}`;
+  const submitWrite = useSubmitWrite(draftKey);
   const [newId] = useState(generateId);
   const [openedAt] = useState(() => new Date().toISOString());
 
@@ -76,38 +67,21 @@ export function VisitFormSheet({
     }
   }, [fields, isDirty, openedAt]);
 
-  const validateTime = (visitedAt: string): string | undefined =>
-    visitedAt !== visit?.visitedAt && isFuture(visitedAt)
-      ? "A visit cannot be in the future"
-      : undefined;
-
   return (
     <FormSheet
       form={form}
       title={visit ? "Edit visit" : "Log visit"}
       subtitle={joinDetails([customer.name, visit?.eventTitle])}
-      draftKey={`visit:${visit?.id ?? customer.id}`}
+      draftKey={draftKey}
+      draftSheet={{
+        name: "visit",
+        customer: { id: customer.id, name: customer.name },
+        visitId: visit?.id,
+      }}
       onClose={onClose}
       onSaved={onSaved}
     >
-      <TextField
-        form={form}
-        name="summary"
-        rule={VISIT_RULES.summary}
-        placeholder="Who did you meet, and what was said?"
-        hint={visit?.workLogId ? "This is also the summary of your work log." : undefined}
-        autoFocus={!visit}
-        multiline
-      />
-      {!visit?.workLogId && (
-        <DateTimeField
-          form={form}
-          name="visitedAt"
-          label="Visited"
-          isRequired
-          validate={validateTime}
-        />
-      )}
+      <VisitInputs form={form} visit={visit} autoFocus={!visit} />
       {visit && <DeleteVisitButton visit={visit} onDeleted={onClose} />}
     </FormSheet>
   );

@@ -1,5 +1,6 @@
 import type { VisitDto } from "@roundbook/backend/visits/dto/visit.dto";
 import { type QueuedWrite, UNSENT_VERSION } from "../../lib/offline/outbox-item";
+import { formatWorkLogText, toWorkLogValues } from "../work-logs/work-log-values";
 import { buildVisitEffectPreviews, type LoggingContext } from "./visit-previews";
 
 export type VisitValues = Pick<VisitDto, "visitedAt" | "summary">;
@@ -36,6 +37,7 @@ export function buildCreateVisitWrite(
     dependsOn: [customer.id],
     title: `Visit: ${customer.name}`,
     text: summary,
+    record: { resource: "visit", fields: { ...visit, customerName: customer.name } },
     previews: [
       { resource: "visit", recordId: id, fields: visit, isNew: true },
       ...buildVisitEffectPreviews(visit, context),
@@ -51,6 +53,7 @@ export function buildUpdateVisitWrite(
   context: LoggingContext,
 ): QueuedWrite {
   const { id, workLogId, updatedAt } = visit;
+  const editedVisit = { ...visit, ...changes };
   return {
     method: "PATCH",
     // A log's visit is edited through the log, so that both kinds of edit share one version chain.
@@ -59,11 +62,12 @@ export function buildUpdateVisitWrite(
     body: { ...changes, updatedAt },
     recordId: id,
     title: `Edit visit: ${customer.name}`,
-    text: changes.summary,
+    text: formatWorkLogText(toWorkLogValues(editedVisit)),
+    record: { resource: "visit", fields: { ...editedVisit, customerName: customer.name } },
     previews: [
       { resource: "visit", recordId: id, fields: changes },
       { resource: "workLog", recordId: id, fields: changes },
-      ...(changes.visitedAt ? buildVisitEffectPreviews({ ...visit, ...changes }, context) : []),
+      ...(changes.visitedAt ? buildVisitEffectPreviews(editedVisit, context) : []),
     ],
   };
 }

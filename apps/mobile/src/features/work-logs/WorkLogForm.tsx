@@ -1,22 +1,20 @@
 import type { EventDto } from "@roundbook/backend/events/dto/event.dto";
-import { WORK_LOG_RULES } from "@roundbook/domain/work-logs";
 import { type ReactNode, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { Notice } from "@/components/display/Notice";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { TextField } from "@/components/forms/TextField";
 import { useAppForm } from "@/components/forms/use-app-form";
 import { showToast } from "@/components/overlays/feedback";
 import { workLogsApi } from "@/lib/api/resources/work-logs";
 import { joinDetails } from "@/lib/format/text";
 import { goBack } from "@/lib/navigation";
-import { DueDateField } from "../follow-ups/DueDateField";
 import { FollowUpEventSheet, type OfferedFollowUp } from "../follow-ups/FollowUpEventSheet";
 import { useLoggingContext } from "../visits/use-logging-context";
 import { useSaveWorkLog } from "./use-save-work-log";
 import { getDraftKey } from "./work-log-drafts";
 import type { WorkLog } from "./work-log-queries";
 import { toWorkLogValues, type WorkLogValues } from "./work-log-values";
+import { WorkLogInputs } from "./WorkLogInputs";
 
 export type WorkLogFormProps = { event: EventDto; log?: WorkLog };
 
@@ -76,32 +74,7 @@ export function WorkLogForm({ event, log }: WorkLogFormProps): ReactNode {
             detail="What you write here can be merged with it."
           />
         )}
-        <TextField
-          form={form}
-          name="summary"
-          rule={WORK_LOG_RULES.summary}
-          placeholder="What happened?"
-          autoFocus
-          multiline
-        />
-        <TextField
-          form={form}
-          name="outcome"
-          rule={WORK_LOG_RULES.outcome}
-          placeholder="What was agreed?"
-        />
-        <TextField
-          form={form}
-          name="nextStep"
-          rule={WORK_LOG_RULES.nextStep}
-          placeholder="What did you promise?"
-        />
-        <DueDateField
-          form={form}
-          name="nextStepAt"
-          label="Next-step date"
-          hint="With a date, the next step becomes a follow-up."
-        />
+        <WorkLogInputs form={form} autoFocus />
       </FormScreen>
       {offeredFollowUp && (
         <FollowUpEventSheet

@@ -28,7 +28,7 @@ export function WorkLogScreen(): ReactNode {
   const ownLog = logs?.find(({ authorId }) => authorId === user.id);
   const isOwnLogLoading = Boolean(event?.workLogId) && !ownLog && logsQuery.isFetching;
   const canWrite = event && (isParticipant(event, user.id) || ownLog || hasNewLogDraft);
-  if (canWrite && hasNewLogDraft !== undefined && !isOwnLogLoading) {
+  if (canWrite && !isOwnLogLoading) {
     // A draft of a new log must not overwrite a stored log. Saving it offers a merge.
     setOpened({ event, log: hasNewLogDraft ? undefined : ownLog });
   }

@@ -6,6 +6,7 @@ import { workLogsApi } from "@/lib/api/resources/work-logs";
 import { generateId } from "@/lib/ids";
 import { useSubmitWrite } from "@/lib/offline/use-outbox";
 import type { LoggingContext } from "../visits/visit-previews";
+import { getDraftKey } from "./work-log-drafts";
 import type { WorkLog } from "./work-log-queries";
 import type { WorkLogValues } from "./work-log-values";
 import {
@@ -26,7 +27,7 @@ export function useSaveWorkLog(
   log: WorkLog | undefined,
   context: LoggingContext,
 ): SaveWorkLog {
-  const submitWrite = useSubmitWrite();
+  const submitWrite = useSubmitWrite(getDraftKey(log?.id ?? event.id));
   const [id] = useState(generateId);
 
   const offerMerge = async (values: WorkLogValues, refusal: unknown): Promise<string> => {

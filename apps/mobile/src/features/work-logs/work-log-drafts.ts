@@ -1,4 +1,3 @@
-import { useEffect, useState } from "react";
 import { useAccount } from "@/lib/session/account-context";
 
 /** `recordId` is the log's id for an edit, and the event's id for a new log. */
@@ -6,14 +5,7 @@ export function getDraftKey(recordId: string): string {
   return `work-log:${recordId}`;
 }
 
-/** Whether a new log for the event was left half-written. Undefined until storage has answered. */
-export function useHasNewLogDraft(eventId: string): boolean | undefined {
-  const { drafts } = useAccount();
-  const [hasDraft, setHasDraft] = useState<boolean>();
-  useEffect(() => {
-    void drafts
-      .readValue(getDraftKey(eventId))
-      .then((draft = {}) => setHasDraft(Object.keys(draft).length > 0));
-  }, [drafts, eventId]);
-  return hasDraft;
+/** Whether a new log for the event was left half-written. */
+export function useHasNewLogDraft(eventId: string): boolean {
+  return useAccount().drafts.findEntry(getDraftKey(eventId)) !== undefined;
 }

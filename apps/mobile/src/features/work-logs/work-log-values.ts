@@ -1,4 +1,5 @@
 import type { WorkLogDto } from "@roundbook/backend/work-logs/dto/work-log.dto";
+import { WORK_LOG_RULES } from "@roundbook/domain/work-logs";
 import { UNSENT_VERSION } from "../../lib/offline/outbox-item";
 
 export type WorkLogFields = Pick<WorkLogDto, "summary" | "outcome" | "nextStep" | "nextStepAt">;
@@ -6,7 +7,9 @@ export type WorkLogFields = Pick<WorkLogDto, "summary" | "outcome" | "nextStep" 
 /** The work log form's values. "" means none. */
 export type WorkLogValues = Record<keyof WorkLogFields | "updatedAt", string>;
 
-export function toWorkLogValues(log: Partial<WorkLogDto> = {}): WorkLogValues {
+export function toWorkLogValues(
+  log: Partial<WorkLogFields & { updatedAt: string }> = {},
+): WorkLogValues {
   return {
     summary: log.summary ?? "",
     outcome: log.outcome ?? "",
@@ -24,6 +27,21 @@ export function toWorkLogFields({
   return Object.fromEntries(
     Object.entries(values).map(([name, value]) => [name, value.trim() || null]),
   );
+}
+
+export function formatWorkLogText({
+  summary,
+  outcome,
+  nextStep,
+  nextStepAt,
+}: WorkLogValues): string {
+  const lines = [
+    summary,
+    outcome && `${WORK_LOG_RULES.outcome.label}: ${outcome}`,
+    nextStep && `${WORK_LOG_RULES.nextStep.label}: ${nextStep}`,
+    nextStepAt && `Next-step date: ${nextStepAt}`,
+  ];
+  return lines.filter(Boolean).join("\n");
 }
 
 function mergeText(storedText: string, addedText: string, separator: string): string {

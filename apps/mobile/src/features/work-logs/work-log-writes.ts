@@ -1,33 +1,26 @@
 import type { EventDto } from "@roundbook/backend/events/dto/event.dto";
 import type { WorkLogDto } from "@roundbook/backend/work-logs/dto/work-log.dto";
-import { getEarlierTimestamp, WORK_LOG_RULES } from "@roundbook/domain/work-logs";
+import { getEarlierTimestamp } from "@roundbook/domain/work-logs";
 import { type QueuedWrite, UNSENT_VERSION } from "../../lib/offline/outbox-item";
 import type { LoggingContext } from "../visits/visit-previews";
 import { buildEditedLogPreviews, buildNewLogPreviews } from "./work-log-previews";
 import {
+  formatWorkLogText,
   mergeWorkLogValues,
   toWorkLogFields,
   type WorkLogFields,
   type WorkLogValues,
 } from "./work-log-values";
 
-type NewLogInput = { id: string; event: EventDto; values: WorkLogValues; writtenAt: string };
+type LoggedEvent = Pick<EventDto, "id" | "title" | "startAt" | "customerId" | "customerName">;
+
+type NewLogInput = { id: string; event: LoggedEvent; values: WorkLogValues; writtenAt: string };
 
 type EditedLogInput = {
   log: WorkLogDto;
   values: WorkLogValues;
   changedValues: Partial<WorkLogValues>;
 };
-
-function formatTypedText({ summary, outcome, nextStep, nextStepAt }: WorkLogValues): string {
-  const lines = [
-    summary,
-    outcome && `${WORK_LOG_RULES.outcome.label}: ${outcome}`,
-    nextStep && `${WORK_LOG_RULES.nextStep.label}: ${nextStep}`,
-    nextStepAt && `Next-step date: ${nextStepAt}`,
-  ];
-  return lines.filter(Boolean).join("\n");
-}
 
 export function buildCreateWorkLogWrite(
   { id, event, values, writtenAt }: NewLogInput,
@@ -56,7 +49,8 @@ export function buildCreateWorkLogWrite(
     recordId: id,
     dependsOn: [event.id],
     title: `Work log: ${event.title}`,
-    text: formatTypedText(values),
+    text: formatWorkLogText(values),
+    record: { resource: "workLog", fields: log },
     previews: buildNewLogPreviews(log, context),
   };
 }
@@ -73,7 +67,8 @@ export function buildUpdateWorkLogWrite(
     resource: "workLog",
     recordId: log.id,
     title: log.eventTitle ? `Edit work log: ${log.eventTitle}` : "Edit work log",
-    text: formatTypedText(values),
+    text: formatWorkLogText(values),
+    record: { resource: "workLog", fields: { ...log, ...changes } },
     previews: buildEditedLogPreviews(log, changes, context),
   };
 }

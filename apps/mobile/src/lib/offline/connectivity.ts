@@ -18,9 +18,9 @@ export async function checkServer(): Promise<void> {
   isProbing = true;
   clearTimeout(probeTimer);
   const isReachable = await axios
-    .get<{ status?: string }>(healthUrl, { timeout: PROBE_TIMEOUT_MS })
+    .get<{ status?: string } | null>(healthUrl, { timeout: PROBE_TIMEOUT_MS })
     .then(
-      (response) => response.data.status === "ok",
+      (response) => response.data?.status === "ok",
       () => false,
     );
   isProbing = false;

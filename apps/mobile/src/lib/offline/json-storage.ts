@@ -4,10 +4,20 @@ const KEY_PREFIX = "roundbook:v1";
 /** The part of AsyncStorage that the app uses. */
 export type KeyValueStorage = {
   getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
   multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
   setItem: (key: string, value: string) => Promise<void>;
   multiRemove: (keys: readonly string[]) => Promise<void>;
 };
+
+/** Undefined when `json` is malformed. */
+export function parseJson<Value>(json: string): Value | undefined {
+  try {
+    return (JSON.parse(json) as Value | null) ?? undefined;
+  } catch {
+    return undefined;
+  }
+}
 
 /** JSON values under one key prefix. One entry per value, so tabs never overwrite each other's. */
 export class JsonStorage<Value> {
@@ -16,17 +26,28 @@ export class JsonStorage<Value> {
   constructor(
     private readonly storage: KeyValueStorage,
     namespace: string,
+    private readonly parseValue: (json: string, key: string) => Value | undefined = parseJson,
   ) {
     this.prefix = `${KEY_PREFIX}:${namespace}:`;
   }
 
-  async readValue(key: string): Promise<Value | undefined> {
-    const [value] = await this.readEntries([this.prefix + key]);
-    return value;
+  readValue(key: string): Promise<Value | undefined> {
+    return this.readEntry(this.prefix + key);
   }
 
+  /** Skips the entries that cannot be read. */
   async readAllValues(): Promise<Value[]> {
-    return this.readEntries(await this.listStorageKeys());
+    const storageKeys = await this.listStorageKeys();
+    // One unreadable entry, such as one past Android's size limit, fails every concurrent multiGet.
+    return this.readEntries(storageKeys).catch(async () => {
+      const reads = storageKeys.map((key) => this.readEntry(key).catch(() => undefined));
+      return (await Promise.all(reads)).filter((value) => value !== undefined);
+    });
+  }
+
+  /** The key within this namespace, or undefined when `storageKey` belongs to another. */
+  parseStorageKey(storageKey: string): string | undefined {
+    return storageKey.startsWith(this.prefix) ? storageKey.slice(this.prefix.length) : undefined;
   }
 
   saveValue(key: string, value: Value): Promise<void> {
@@ -45,9 +66,19 @@ export class JsonStorage<Value> {
     return (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
   }
 
+  private async readEntry(storageKey: string): Promise<Value | undefined> {
+    return this.parseEntry(storageKey, await this.storage.getItem(storageKey));
+  }
+
   private async readEntries(storageKeys: string[]): Promise<Value[]> {
     const entries = await this.storage.multiGet(storageKeys);
-    return entries.flatMap(([, json]) => (json === null ? [] : [JSON.parse(json) as Value]));
+    return entries
+      .map(([storageKey, json]) => this.parseEntry(storageKey, json))
+      .filter((value) => value !== undefined);
+  }
+
+  private parseEntry(storageKey: string, json: string | null): Value | undefined {
+    return json === null ? undefined : this.parseValue(json, storageKey.slice(this.prefix.length));
   }
 
   private async removeEntries(storageKeys: string[]): Promise<void> {

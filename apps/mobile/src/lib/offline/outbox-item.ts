@@ -1,4 +1,10 @@
+import type { ContactDto } from "@roundbook/backend/contacts/dto/contact.dto";
+import type { CustomerDto } from "@roundbook/backend/customers/dto/customer.dto";
+import type { EventDto } from "@roundbook/backend/events/dto/event.dto";
+import type { VisitDto } from "@roundbook/backend/visits/dto/visit.dto";
+import type { WorkLogDto } from "@roundbook/backend/work-logs/dto/work-log.dto";
 import type { ApiErrorDetails } from "../api/api-error";
+import { parseJson } from "./json-storage";
 
 /** The updatedAt of a record that the server has not stored yet. */
 export const UNSENT_VERSION = "1970-01-01T00:00:00.000Z";
@@ -14,6 +20,13 @@ export type RecordPreview = {
   isNew?: boolean;
 };
 
+export type WrittenRecord =
+  | { resource: "customer"; fields: CustomerDto }
+  | { resource: "contact"; fields: ContactDto }
+  | { resource: "event"; fields: EventDto }
+  | { resource: "workLog"; fields: WorkLogDto }
+  | { resource: "visit"; fields: VisitDto & { customerName: string } };
+
 export type QueuedWrite = {
   method: "POST" | "PUT" | "PATCH" | "DELETE";
   path: string;
@@ -27,6 +40,10 @@ export type QueuedWrite = {
   title: string;
   /** Everything that the user typed, for reading and copying. */
   text?: string;
+  /** The whole record after the write. It fills the Outbox screen's Edit form. */
+  record?: WrittenRecord;
+  /** The draft that the write was made from. */
+  draft?: { id: string; savedAt: string };
   previews: RecordPreview[];
 };
 
@@ -35,51 +52,49 @@ export type OutboxItem = QueuedWrite & {
   id: string;
   /** The sending order: the device's time in milliseconds, made strictly increasing. */
   sequence: number;
+  queuedAt: string;
   /** A sent item stays for a while, to bridge until refetch and to update its successors' versions. */
   status: "waiting" | "refused" | "sent";
+  /** The refusal, or a waiting item's latest failure. */
   error?: ApiErrorDetails;
+  /** A waiting item's failures since the app started, where the item itself may be the cause. */
+  failureCount?: number;
   sentAt?: number;
   /** The record's updatedAt before and after this write. */
   versions?: { before: string; after: string };
+  /** The stored entry cannot be parsed. `text` holds it verbatim. */
+  isCorrupt?: boolean;
 };
 
 export function compareItems(a: OutboxItem, b: OutboxItem): number {
   return a.sequence - b.sequence || a.id.localeCompare(b.id);
 }
 
-function getCreatedRecordIds(item: OutboxItem): string[] {
-  return item.previews.filter((preview) => preview.isNew).map((preview) => preview.recordId);
+export function isUnsent({ status }: OutboxItem): boolean {
+  return status !== "sent";
 }
 
-/** The waiting items that no refused item blocks, directly or through another waiting item. */
-export function findSendableItems(items: readonly OutboxItem[]): OutboxItem[] {
-  const blockedRecordIds = new Set<string>();
-  const uncreatedRecordIds = new Set<string>();
-  const sendableItems: OutboxItem[] = [];
-  for (const item of items.filter(({ status }) => status !== "sent")) {
-    const isBlocked =
-      blockedRecordIds.has(item.recordId) ||
-      item.dependsOn?.some((id) => uncreatedRecordIds.has(id));
-    if (item.status === "waiting" && !isBlocked) {
-      sendableItems.push(item);
-    } else {
-      blockedRecordIds.add(item.recordId);
-      for (const id of getCreatedRecordIds(item)) uncreatedRecordIds.add(id);
-    }
-  }
-  return sendableItems;
+export function isCreation({ body, recordId }: QueuedWrite): boolean {
+  return body?.id === recordId;
 }
 
-/**
- * The item's updatedAt, advanced past this device's own earlier writes to the record.
- * Anyone else's change breaks the chain, so it still causes a conflict.
- */
-export function resolveVersion(item: OutboxItem, items: readonly OutboxItem[]): string {
-  let version = (item.body?.updatedAt as string | undefined) ?? UNSENT_VERSION;
-  for (const { resource, recordId, versions } of items) {
-    if (resource === item.resource && recordId === item.recordId && versions?.before === version) {
-      version = versions.after;
-    }
-  }
-  return version;
+/** A corrupt entry becomes a refused item, so that its text can still be copied. */
+export function parseOutboxItem(json: string, id: string): OutboxItem {
+  const item = parseJson<OutboxItem>(json);
+  if (item?.id === id && Array.isArray(item.previews)) return item;
+  return {
+    id,
+    method: "POST",
+    path: "",
+    resource: "workLog",
+    recordId: id,
+    title: "Damaged entry",
+    text: json,
+    previews: [],
+    sequence: 0,
+    queuedAt: new Date().toISOString(),
+    status: "refused",
+    error: { code: "invalid", message: "This cannot be read any more. Copy what you need." },
+    isCorrupt: true,
+  };
 }

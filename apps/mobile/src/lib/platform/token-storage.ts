@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
+import { subscribeToOtherTabs } from "./browser-tabs";
 
 const TOKEN_KEY = "roundbook.token";
 
@@ -19,4 +20,9 @@ export function saveToken(token: string): Promise<void> {
 
 export function deleteToken(): Promise<void> {
   return isWeb ? AsyncStorage.removeItem(TOKEN_KEY) : SecureStore.deleteItemAsync(TOKEN_KEY);
+}
+
+/** Calls `listener` when another browser tab signs in or out. */
+export function subscribeToToken(listener: () => void): () => void {
+  return subscribeToOtherTabs((storageKey) => storageKey === TOKEN_KEY && listener());
 }

@@ -6,11 +6,13 @@ import { createQueryClient, refreshQueries } from "../api/query-client";
 import { generateId } from "../ids";
 import type { BookStore } from "../offline/book/book-store";
 import { openBook } from "../offline/book/open-book";
+import { compareDrafts, type Draft, findQueuedDraftIds, parseDraft } from "../offline/draft";
 import { JsonStorage } from "../offline/json-storage";
 import { Outbox } from "../offline/outbox";
+import { parseOutboxItem } from "../offline/outbox-item";
 import { QueryPersister } from "../offline/query-persister";
-
-const SENT_ITEM_RETENTION_MS = 24 * 60 * 60_000;
+import { StoredList } from "../offline/stored-list";
+import { subscribeToOtherTabs } from "../platform/browser-tabs";
 
 /** One user's data on this device. Nothing in it is shared with another user or company. */
 export type Account = {
@@ -19,7 +21,7 @@ export type Account = {
   queryClient: QueryClient;
   book: BookStore;
   outbox: Outbox;
-  drafts: JsonStorage<object>;
+  drafts: StoredList<Draft>;
   /** Stops sending and wipes the cache and the book. Unsent writes and drafts stay. */
   close: () => Promise<void>;
 };
@@ -32,24 +34,36 @@ export async function openAccount(session: SessionDto, credentials: Credentials)
     new JsonStorage(AsyncStorage, `${scope}:query`),
   );
   const book = openBook(scope, credentials, persister);
+  const freeStorage = (): Promise<unknown> =>
+    Promise.all([persister.clearStorage(), book.freeStorage()]);
+  const drafts = new StoredList(
+    new JsonStorage(AsyncStorage, `${scope}:draft`, parseDraft),
+    compareDrafts,
+    freeStorage,
+  );
   const outbox = new Outbox({
-    storage: new JsonStorage(AsyncStorage, `${scope}:outbox`),
+    storage: new JsonStorage(AsyncStorage, `${scope}:outbox`, parseOutboxItem),
     // The credentials are bound here, so a queue is never sent with a later user's token.
     sendRequest: ({ id, method, path, body }) =>
       sendRequest(
         { method, url: path, data: body, headers: { "Idempotency-Key": id } },
         credentials,
       ),
-    freeStorage: async () => {
-      await Promise.all([persister.clearStorage(), book.freeStorage()]);
-    },
+    freeStorage,
     generateId,
     isOnline: () => onlineManager.isOnline(),
     onSent: () => void refreshQueries(queryClient),
   });
 
-  await Promise.all([persister.start(), outbox.loadItems()]);
-  await outbox.pruneSentItems(Date.now() - SENT_ITEM_RETENTION_MS);
+  await Promise.all([persister.start(), outbox.loadItems(), drafts.loadEntries()]);
+  // A draft that cannot be removed must not stop the app from starting.
+  await drafts
+    .removeEntries(findQueuedDraftIds(drafts.getValue(), outbox.items.getValue()))
+    .catch(() => undefined);
+  const unsubscribeFromTabs = subscribeToOtherTabs((storageKey) => {
+    void outbox.handleStorageChange(storageKey);
+    void drafts.handleStorageChange(storageKey);
+  });
   const unsubscribe = onlineManager.subscribe(() => void outbox.flushItems());
 
   return {
@@ -58,13 +72,14 @@ export async function openAccount(session: SessionDto, credentials: Credentials)
     queryClient,
     book,
     outbox,
-    drafts: new JsonStorage(AsyncStorage, `${scope}:draft`),
+    drafts,
     close: async () => {
       unsubscribe();
+      unsubscribeFromTabs();
       outbox.stop();
       persister.stop();
       queryClient.clear();
-      await Promise.all([persister.clearStorage(), book.close(), outbox.pruneSentItems(Infinity)]);
+      await Promise.all([persister.clearStorage(), book.close(), outbox.pruneSentItems([])]);
     },
   };
 }

@@ -5,7 +5,7 @@ import type { ApiError } from "../api/api-error";
 import { setCredentials } from "../api/client";
 import { authApi } from "../api/resources/auth";
 import { JsonStorage } from "../offline/json-storage";
-import { deleteToken, readToken, saveToken } from "../platform/token-storage";
+import { deleteToken, readToken, saveToken, subscribeToToken } from "../platform/token-storage";
 import { Store } from "../store";
 import { type Account, openAccount } from "./account";
 import { findSetupStep, type SetupStep } from "./setup-steps";
@@ -52,6 +52,17 @@ async function endSession(signOutReason?: string): Promise<void> {
   if (account) await Promise.all([account.close(), deleteStoredSession(account.credentials.token)]);
 }
 
+async function saveStoredSession(token: string, session: SessionDto): Promise<void> {
+  // In this order, an interruption never pairs one user's token with another user's queue.
+  await deleteToken();
+  await sessionStorage.saveValue(STORAGE_KEY, session);
+  await saveToken(token);
+}
+
+async function updateStoredSession(token: string, session: SessionDto): Promise<void> {
+  if ((await readToken()) === token) await sessionStorage.saveValue(STORAGE_KEY, session);
+}
+
 async function deleteStoredSession(token: string): Promise<void> {
   // Another browser tab may have stored a newer session meanwhile.
   if ((await readToken()) !== token) return;
@@ -63,18 +74,32 @@ async function updateSession(account: Account, session: SessionDto): Promise<voi
   // A new role or time zone changes every list, and a finished step unblocks the queue.
   void account.queryClient.invalidateQueries();
   void account.outbox.flushItems();
-  await sessionStorage.saveValue(STORAGE_KEY, session);
+  // On a full device the stored copy stays old, and the next start refreshes it.
+  await updateStoredSession(account.credentials.token, session).catch(() => undefined);
 }
 
 /** Opens the stored session without waiting for the server, so the app starts with no signal. */
 export async function restoreSession(): Promise<void> {
   const [token, session] = await Promise.all([
-    // A keychain entry that cannot be read leads to Sign-in, not to an endless splash screen.
+    // An entry that cannot be read leads to Sign-in, not to an endless splash screen.
     readToken().catch(() => null),
-    sessionStorage.readValue(STORAGE_KEY),
+    sessionStorage.readValue(STORAGE_KEY).catch(() => undefined),
   ]);
   if (token && session) await startSession(token, session);
   else sessionStore.setValue({ isRestored: true });
+}
+
+/** Keeps every browser tab on the same user. Call once, when the app starts. */
+export function followOtherTabs(): void {
+  let latestSwitch = Promise.resolve();
+  subscribeToToken(() => {
+    latestSwitch = latestSwitch.then(async () => {
+      const { account } = sessionStore.getValue();
+      if ((await readToken()) === (account?.credentials.token ?? null)) return;
+      await endSession();
+      await restoreSession();
+    });
+  });
 }
 
 /** Picks up a changed role, name or company setting. Does nothing while the server is unreachable. */
@@ -97,12 +122,12 @@ export async function finishSetupStep(step: SetupStep): Promise<void> {
 
 export async function signIn(login: LoginDto): Promise<void> {
   const { token, ...session } = await authApi.signIn(login);
-  await loginStorage.saveValue(STORAGE_KEY, {
-    companyCode: login.companyCode,
-    account: login.account,
-  });
-  await sessionStorage.saveValue(STORAGE_KEY, session);
-  await saveToken(token);
+  const { companyCode, account } = login;
+  // On a full device the session lasts until the app closes, which is enough to send the queue.
+  await Promise.allSettled([
+    saveStoredSession(token, session),
+    loginStorage.saveValue(STORAGE_KEY, { companyCode, account }),
+  ]);
   await startSession(token, session);
 }
 
