@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import CalendarIcon from "lucide-react-native/icons/calendar";
@@ -67,16 +67,22 @@ function NativeDateInput({
   const [isOpen, setIsOpen] = useState(false);
   const styles = useInputStyles({ hasError, isFocused: isOpen });
   const isDate = mode === "date";
-  // Android shows a dialog that closes itself; iOS shows the picker under the field.
-  const isInline = Platform.OS === "ios";
   const toValue = (date: Date): string => (isDate ? toLocalDate(date) : format(date, "HH:mm"));
   const pickerValue = value || toValue(new Date());
   const text = value && isDate ? formatFullDate(value) : value;
 
+  const pickerProps = {
+    mode,
+    value: parseISO(isDate ? pickerValue : `2001-01-01T${pickerValue}`),
+    onValueChange: (_event: unknown, date: Date): void => onChange(toValue(date)),
+  };
+
+  // Android shows a dialog. As a component, it would reset the user's choice on every render.
   const togglePicker = (): void => {
     Keyboard.dismiss();
-    // The inline picker reports changes only, so the value that it opens on must be chosen here.
-    if (isInline && !isOpen) onChange(pickerValue);
+    if (Platform.OS === "android") return DateTimePickerAndroid.open(pickerProps);
+    // The iOS picker reports changes only, so the value that it opens on must be chosen here.
+    if (!isOpen) onChange(pickerValue);
     setIsOpen(!isOpen);
   };
   const clearValue = (): void => {
@@ -103,15 +109,9 @@ function NativeDateInput({
       </View>
       {isOpen && (
         <DateTimePicker
-          mode={mode}
-          display={isInline ? "spinner" : "default"}
+          {...pickerProps}
+          display="spinner"
           themeVariant={isDark ? "dark" : "light"}
-          value={parseISO(isDate ? pickerValue : `2001-01-01T${pickerValue}`)}
-          onValueChange={(_event, date) => {
-            setIsOpen(isInline);
-            onChange(toValue(date));
-          }}
-          onDismiss={() => setIsOpen(false)}
         />
       )}
     </View>

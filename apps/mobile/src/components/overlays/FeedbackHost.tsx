@@ -7,45 +7,10 @@ import { Button } from "../controls/Button";
 import { Text } from "../display/Text";
 import { SHADOWS } from "../theme/palette";
 import { useTheme } from "../theme/use-theme";
-import { confirmationStore, hideToast, toastStore } from "./feedback";
-import { ModalFrame } from "./ModalFrame";
+import { ConfirmationDialog } from "./ConfirmationDialog";
+import { hideToast, toastStore } from "./feedback";
 
 const hostIdsStore = new Store<string[]>([]);
-
-function ConfirmationDialog(): ReactNode {
-  const { tw } = useTheme();
-  const confirmation = useStore(confirmationStore);
-  if (!confirmation) return null;
-  const {
-    title,
-    message,
-    confirmLabel,
-    cancelLabel = "Cancel",
-    isDestructive,
-    resolve,
-  } = confirmation;
-  const footer = (
-    <>
-      <Button
-        variant="secondary"
-        label={cancelLabel}
-        onPress={() => resolve(false)}
-        style={tw`flex-1`}
-      />
-      <Button
-        variant={isDestructive ? "danger" : "primary"}
-        label={confirmLabel}
-        onPress={() => resolve(true)}
-        style={tw`flex-1`}
-      />
-    </>
-  );
-  return (
-    <ModalFrame title={title} onClose={() => resolve(false)} footer={footer}>
-      <Text>{message}</Text>
-    </ModalFrame>
-  );
-}
 
 function ToastView(): ReactNode {
   const { tw } = useTheme();
@@ -87,7 +52,7 @@ function ToastView(): ReactNode {
 
 /**
  * Draws confirmations and toasts. The app's root and every open sheet mount one, and only the
- * latest draws, because iOS can present a modal only from inside the topmost one.
+ * latest draws, because a sheet is a native modal, which covers everything outside it.
  */
 export function FeedbackHost(): ReactNode {
   const hostId = useId();

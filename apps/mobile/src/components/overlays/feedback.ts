@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native";
 import { getErrorMessage } from "@/lib/api/api-error";
 import { Store } from "@/lib/store";
 
@@ -25,6 +26,8 @@ export const toastStore = new Store<Toast | undefined>(undefined);
 
 /** Alert.alert does nothing in a browser, so confirmations use the app's own dialog. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+  Keyboard.dismiss();
   confirmationStore.getValue()?.resolve(false);
   return new Promise((resolve) => {
     confirmationStore.setValue({
@@ -52,4 +55,12 @@ export function showToast(message: string, options?: Omit<Toast, "message">): vo
 
 export function showErrorToast(error: unknown): void {
   showToast(getErrorMessage(error), { isError: true });
+}
+
+/** Runs `action` if the user agrees. Its error shows as a toast. */
+export async function runAfterConfirmation(
+  confirmation: Confirmation,
+  action: () => Promise<unknown>,
+): Promise<void> {
+  if (await requestConfirmation(confirmation)) await action().catch(showErrorToast);
 }

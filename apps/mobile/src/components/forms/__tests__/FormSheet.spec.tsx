@@ -1,4 +1,6 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { Modal, Platform } from "react-native";
 import { ApiError } from "@/lib/api/api-error";
 import { renderSignedIn } from "../../../../testing/render-signed-in";
 import { DateField } from "../DateField";
@@ -26,6 +28,14 @@ const typeSummary = (text) => fireEventAsync.changeText(screen.getByLabelText("S
 const pressButton = async (name) =>
   fireEventAsync.press(await screen.findByRole("button", { name }));
 
+async function pickDate(date: Date) {
+  const { onValueChange } =
+    Platform.OS === "android"
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+      : screen.UNSAFE_getByType("DateTimePicker").props;
+  await act(async () => onValueChange({}, date));
+}
+
 test("a missing required field blocks the submit", async () => {
   const onSubmit = jest.fn();
   renderSignedIn(<NoteForm onSubmit={onSubmit} />);
@@ -40,12 +50,7 @@ test("the native picker's day is submitted as a date-only value", async () => {
   renderSignedIn(<NoteForm onSubmit={onSubmit} onClose={onClose} />);
   await typeSummary("Met the buyer");
   await pressButton("Due: 1 Mar 2027");
-  await fireEventAsync(
-    screen.UNSAFE_getByType("DateTimePicker"),
-    "valueChange",
-    {},
-    new Date(2027, 2, 5, 23, 30),
-  );
+  await pickDate(new Date(2027, 2, 5, 23, 30));
   await pressButton("Save");
   await waitFor(() => expect(onClose).toHaveBeenCalled());
   expect(onSubmit.mock.calls[0][0].dueOn).toBe("2027-03-05");
@@ -87,4 +92,12 @@ test("closing a changed form asks first", async () => {
   await pressButton("Cancel");
   await pressButton("Keep editing");
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test("a question over a sheet is a second native modal on Android only", async () => {
+  renderSignedIn(<NoteForm />);
+  await typeSummary("Unsaved");
+  await pressButton("Cancel");
+  await screen.findByText("Discard your changes?");
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === "android" ? 2 : 1);
 });
