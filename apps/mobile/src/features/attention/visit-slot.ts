@@ -1,15 +1,13 @@
-import { hasOverlap } from "@roundbook/domain/events";
+import { hasOverlap, type TimeSpan } from "@roundbook/domain/events";
 import { addBusinessDays } from "date-fns/addBusinessDays";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
-
-type Span = { startAt: string; endAt: string };
 
 const FIRST_HOUR = 9;
 const END_HOUR = 17;
 const WORKING_DAY_COUNT = 5;
 
-function buildSlot(now: Date, workingDayOffset: number, hour: number): Span {
+function buildSlot(now: Date, workingDayOffset: number, hour: number): TimeSpan {
   const day = addBusinessDays(startOfDay(now), workingDayOffset);
   return {
     startAt: setHours(day, hour).toISOString(),
@@ -18,7 +16,7 @@ function buildSlot(now: Date, workingDayOffset: number, hour: number): Span {
 }
 
 /** The first free office hour of the next five working days, or their first hour when none is free. */
-export function findVisitSlot(now: Date, busySpans: readonly Span[]): Span {
+export function findVisitSlot(now: Date, busySpans: readonly TimeSpan[]): TimeSpan {
   for (let dayOffset = 1; dayOffset <= WORKING_DAY_COUNT; dayOffset++) {
     for (let hour = FIRST_HOUR; hour < END_HOUR; hour++) {
       const slot = buildSlot(now, dayOffset, hour);

@@ -1,22 +1,16 @@
 import CalendarPlusIcon from "lucide-react-native/icons/calendar-plus";
 import CopyIcon from "lucide-react-native/icons/copy";
 import type { ReactNode } from "react";
-import { Linking, Platform, View } from "react-native";
+import { Platform, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Text } from "@/components/display/Text";
-import { showToast } from "@/components/overlays/feedback";
 import { useTheme } from "@/components/theme/use-theme";
 import { copyText } from "@/lib/platform/clipboard";
+import { openCalendarSubscription } from "@/lib/platform/open-link";
 import { useServices } from "@/lib/services";
 
 // Android's calendar has no handler for webcal links.
 const CAN_OPEN_SUBSCRIPTION = Platform.OS !== "android";
-
-function openSubscription(url: string): Promise<unknown> {
-  return Linking.openURL(url.replace(/^https?:/, "webcal:")).catch(() =>
-    showToast("No calendar app opened. Copy the address instead.", { isError: true }),
-  );
-}
 
 export function NewAddressPanel({ path }: { path: string }): ReactNode {
   const { tw } = useTheme();
@@ -44,7 +38,7 @@ export function NewAddressPanel({ path }: { path: string }): ReactNode {
           <Button
             icon={CalendarPlusIcon}
             label="Subscribe"
-            onPress={() => openSubscription(url)}
+            onPress={() => openCalendarSubscription(url)}
             style={tw`flex-1`}
           />
         )}

@@ -7,7 +7,7 @@ import { IconButton } from "@/components/controls/IconButton";
 import { Avatar } from "@/components/display/Avatar";
 import { Card } from "@/components/display/Card";
 import { ListRow } from "@/components/display/ListRow";
-import { requestConfirmation, showErrorToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation } from "@/components/overlays/feedback";
 import { EmptyState } from "@/components/states/EmptyState";
 import { formatDate } from "@/lib/format/dates";
 import { formatNumber } from "@/lib/format/numbers";
@@ -20,15 +20,16 @@ export function RatesCard({ company }: { company: CompanyDto }): ReactNode {
   const removeRate = useRemoveRateMutation();
   const [sheetCurrency, setSheetCurrency] = useState<string>();
 
-  const confirmRemoval = async (currency: string): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: `Remove ${currency}?`,
-      message: `Nobody can then open an opportunity in ${currency}. Closed ones keep their value.`,
-      confirmLabel: "Remove",
-      isDestructive: true,
-    });
-    if (isConfirmed) removeRate.mutate(currency, { onError: showErrorToast });
-  };
+  const confirmRemoval = (currency: string): Promise<void> =>
+    runAfterConfirmation(
+      {
+        title: `Remove ${currency}?`,
+        message: `Nobody can then open an opportunity in ${currency}. Closed ones keep their value.`,
+        confirmLabel: "Remove",
+        isDestructive: true,
+      },
+      () => removeRate.mutateAsync(currency),
+    );
 
   const action = (
     <Button

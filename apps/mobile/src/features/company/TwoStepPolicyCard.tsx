@@ -2,7 +2,7 @@ import type { CompanyDto } from "@roundbook/backend/companies/dto/company.dto";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { Card } from "@/components/display/Card";
-import { requestConfirmation, showErrorToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation } from "@/components/overlays/feedback";
 import { SettingRow } from "../settings/SettingRow";
 import { useUpdateCompanyMutation } from "./company-queries";
 
@@ -23,13 +23,10 @@ export function TwoStepPolicyCard({ company }: { company: CompanyDto }): ReactNo
   const updateCompany = useUpdateCompanyMutation();
   const confirmation = requiresTwoStep ? OPTIONAL_CONFIRMATION : REQUIRE_CONFIRMATION;
 
-  const togglePolicy = async (): Promise<void> => {
-    if (!(await requestConfirmation(confirmation))) return;
-    updateCompany.mutate(
-      { requiresTwoStep: !requiresTwoStep, updatedAt },
-      { onError: showErrorToast },
+  const togglePolicy = (): Promise<void> =>
+    runAfterConfirmation(confirmation, () =>
+      updateCompany.mutateAsync({ requiresTwoStep: !requiresTwoStep, updatedAt }),
     );
-  };
 
   return (
     <Card title="Security" hasRows>

@@ -2,7 +2,7 @@ import PencilIcon from "lucide-react-native/icons/pencil";
 import TrashIcon from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { ActionMenu } from "@/components/overlays/ActionMenu";
-import { requestConfirmation, showErrorToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation } from "@/components/overlays/feedback";
 import { type Contact, useDeleteContactMutation } from "./contact-queries";
 
 export function ContactMenu({
@@ -13,15 +13,16 @@ export function ContactMenu({
   onEdit: () => void;
 }): ReactNode {
   const { mutateAsync: deleteContact } = useDeleteContactMutation();
-  const confirmDeletion = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${contact.name}?`,
-      message: "The contact is removed from this customer.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteContact(contact.id).catch(showErrorToast);
-  };
+  const confirmDeletion = (): Promise<void> =>
+    runAfterConfirmation(
+      {
+        title: `Delete ${contact.name}?`,
+        message: "The contact is removed from this customer.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      },
+      () => deleteContact(contact.id),
+    );
   return (
     <ActionMenu
       title={contact.name}

@@ -6,9 +6,9 @@ import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { useTheme } from "@/components/theme/use-theme";
+import { filterBySearch } from "@/lib/filter-by-search";
 import { formatPeriod } from "../figures/figure-format";
 import { useTeamTableQuery } from "../figures/figure-queries";
-import { filterByName } from "../figures/filter-by-name";
 import { sortMembers, TEAM_COLUMNS } from "./team-columns";
 import { TeamHeaderRow, TeamMemberRow } from "./TeamTableRows";
 import { useDashboardFilters } from "./use-dashboard-filters";
@@ -20,7 +20,12 @@ export function TeamScreen(): ReactNode {
   const sort = TEAM_COLUMNS.find(({ figure }) => figure === params.sort)?.figure ?? "wonValue";
   const [search, setSearch] = useState("");
   const query = useTeamTableQuery(filters);
-  const members = query.data && sortMembers(filterByName(query.data.members, search), sort);
+  const members =
+    query.data &&
+    sortMembers(
+      filterBySearch(query.data.members, search, ({ displayName }) => displayName),
+      sort,
+    );
 
   return (
     <Screen

@@ -5,7 +5,7 @@ import PencilIcon from "lucide-react-native/icons/pencil";
 import ShareIcon from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { ActionMenu } from "@/components/overlays/ActionMenu";
-import { requestConfirmation, showErrorToast, showToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation, showErrorToast, showToast } from "@/components/overlays/feedback";
 import { calendarApi } from "@/lib/api/resources/calendar";
 import { toLocalDate } from "@/lib/format/dates";
 import { goBack } from "@/lib/navigation";
@@ -24,22 +24,24 @@ export function EventMenu({ event }: { event: EventDto }): ReactNode {
   const isOrganizer = event.organizerId === user.id;
   if (event.cancelledAt) return null;
 
-  const cancelEvent = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: "Cancel this event?",
-      message:
-        event.attendees.length > 1
-          ? "It leaves everyone's schedule, and the invitees are told."
-          : "It leaves your schedule.",
-      confirmLabel: "Cancel event",
-      cancelLabel: "Keep event",
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await cancellation.mutateAsync();
-    showToast("Event cancelled");
-    goBack("/schedule");
-  };
+  const cancelEvent = (): Promise<void> =>
+    runAfterConfirmation(
+      {
+        title: "Cancel this event?",
+        message:
+          event.attendees.length > 1
+            ? "It leaves everyone's schedule, and the invitees are told."
+            : "It leaves your schedule.",
+        confirmLabel: "Cancel event",
+        cancelLabel: "Keep event",
+        isDestructive: true,
+      },
+      async () => {
+        await cancellation.mutateAsync();
+        showToast("Event cancelled");
+        goBack("/schedule");
+      },
+    );
 
   return (
     <ActionMenu
@@ -61,7 +63,7 @@ export function EventMenu({ event }: { event: EventDto }): ReactNode {
           icon: CalendarXIcon,
           isDestructive: true,
           needsConnection: true,
-          onPress: () => cancelEvent().catch(showErrorToast),
+          onPress: cancelEvent,
         },
       ]}
     />

@@ -12,6 +12,7 @@ import { useSession } from "@/lib/session/account-context";
 import { EventBrief } from "../brief/EventBrief";
 import { EventWorkLogs } from "../work-logs/EventWorkLogs";
 import { useHasNewLogDraft } from "../work-logs/work-log-drafts";
+import { useEventWorkLogsQuery } from "../work-logs/work-log-queries";
 import { AttendeesCard } from "./AttendeesCard";
 import { EventMenu } from "./EventMenu";
 import { useEventQuery } from "./event-queries";
@@ -24,6 +25,8 @@ export function EventScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { user } = useSession();
   const { query, event } = useEventQuery(id);
+  // Starts the request for the logs together with the event's, not after it.
+  useEventWorkLogsQuery(id);
   const hasLogDraft = useHasNewLogDraft(id);
   if (!event) {
     return (

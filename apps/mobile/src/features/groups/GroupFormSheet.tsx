@@ -7,6 +7,7 @@ import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
 import { useAppForm } from "@/components/forms/use-app-form";
 import { groupsApi } from "@/lib/api/resources/groups";
+import { parseOptionalNumber } from "@/lib/format/numbers";
 import { generateId } from "@/lib/ids";
 import { useCreateGroupMutation, useUpdateGroupMutation } from "./group-queries";
 
@@ -42,7 +43,7 @@ export function GroupFormSheet({
     onSubmit: ({ name, visitIntervalDays, updatedAt }) => {
       const fields = {
         name,
-        visitIntervalDays: visitIntervalDays ? Number(visitIntervalDays) : null,
+        visitIntervalDays: parseOptionalNumber(visitIntervalDays),
       };
       return group ? updateGroup({ ...fields, updatedAt }) : createGroup({ ...fields, id });
     },

@@ -4,7 +4,7 @@ import UndoIcon from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { Screen } from "@/components/layout/Screen";
-import { requestConfirmation, showErrorToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation } from "@/components/overlays/feedback";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { useTheme } from "@/components/theme/use-theme";
 import { importsApi } from "@/lib/api/resources/imports";
@@ -22,16 +22,17 @@ export function ImportScreen(): ReactNode {
   const job = query.data;
   useRefreshAfterJob(job);
 
-  const confirmUndo = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: "Undo this import?",
-      message:
-        "New records are removed and updated ones get their earlier values back. Records that were changed or used since are kept.",
-      confirmLabel: "Undo import",
-      isDestructive: true,
-    });
-    if (isConfirmed) undo.mutate(undefined, { onError: showErrorToast });
-  };
+  const confirmUndo = (): Promise<void> =>
+    runAfterConfirmation(
+      {
+        title: "Undo this import?",
+        message:
+          "New records are removed and updated ones get their earlier values back. Records that were changed or used since are kept.",
+        confirmLabel: "Undo import",
+        isDestructive: true,
+      },
+      undo.mutateAsync,
+    );
 
   const canUndo = job?.status === "done" && (!job.undoStatus || job.undoStatus === "failed");
   const footer = (

@@ -6,7 +6,7 @@ import PencilIcon from "lucide-react-native/icons/pencil";
 import TrashIcon from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { ActionMenu } from "@/components/overlays/ActionMenu";
-import { requestConfirmation, showErrorToast, showToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation, showToast } from "@/components/overlays/feedback";
 import { goBack } from "@/lib/navigation";
 import type { MoveRequest } from "./MoveSheet";
 import { useDeleteOpportunityMutation } from "./opportunity-queries";
@@ -17,18 +17,20 @@ export function OpportunityMenu({ opportunity, onMove }: OpportunityMenuProps): 
   const { id, title, customerId, customerName, canEdit, canOpenCustomer } = opportunity;
   const { mutateAsync: deleteOpportunity } = useDeleteOpportunityMutation(id);
 
-  const confirmDeletion = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: "Delete this opportunity?",
-      message: `${title} will leave the pipeline and every figure.`,
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteOpportunity();
-    showToast("Opportunity deleted");
-    goBack("/pipeline");
-  };
+  const confirmDeletion = (): Promise<void> =>
+    runAfterConfirmation(
+      {
+        title: "Delete this opportunity?",
+        message: `${title} will leave the pipeline and every figure.`,
+        confirmLabel: "Delete",
+        isDestructive: true,
+      },
+      async () => {
+        await deleteOpportunity();
+        showToast("Opportunity deleted");
+        goBack("/pipeline");
+      },
+    );
   const eventParams = { customerId, customerName, opportunityId: id, opportunityTitle: title };
 
   return (
@@ -57,7 +59,7 @@ export function OpportunityMenu({ opportunity, onMove }: OpportunityMenuProps): 
           icon: TrashIcon,
           isDestructive: true,
           needsConnection: true,
-          onPress: () => confirmDeletion().catch(showErrorToast),
+          onPress: confirmDeletion,
         },
       ]}
     />

@@ -9,6 +9,7 @@ import { Screen } from "@/components/layout/Screen";
 import { showToast } from "@/components/overlays/feedback";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { poolRulesApi } from "@/lib/api/resources/pool-rules";
+import { parseOptionalNumber } from "@/lib/format/numbers";
 import { usePoolRulesQuery, useUpdatePoolRulesMutation } from "./pool-rule-queries";
 
 const HEADER = { title: "Pool rules", backTo: "/settings" };
@@ -27,8 +28,8 @@ function PoolRulesForm({ rules }: { rules: PoolRulesDto }): ReactNode {
     values: toRuleValues(rules),
     onSubmit: async ({ claimLimit, idleDays, updatedAt }) => {
       await updateRules({
-        claimLimit: claimLimit ? Number(claimLimit) : null,
-        idleDays: idleDays ? Number(idleDays) : null,
+        claimLimit: parseOptionalNumber(claimLimit),
+        idleDays: parseOptionalNumber(idleDays),
         updatedAt,
       });
       showToast("Pool rules saved");

@@ -1,7 +1,7 @@
 import TrashIcon from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
-import { requestConfirmation, showErrorToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation } from "@/components/overlays/feedback";
 import { useStagesMutation } from "./stage-queries";
 
 type RemoveItemButtonProps = {
@@ -19,15 +19,16 @@ export function RemoveItemButton({
   onRemoved,
 }: RemoveItemButtonProps): ReactNode {
   const { mutateAsync, isPending } = useStagesMutation(removeItem);
-  const confirmRemoval = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: `${label}?`,
-      message: warning,
-      confirmLabel: "Remove",
-      isDestructive: true,
-    });
-    if (isConfirmed) await mutateAsync().then(onRemoved, showErrorToast);
-  };
+  const confirmRemoval = (): Promise<void> =>
+    runAfterConfirmation(
+      {
+        title: `${label}?`,
+        message: warning,
+        confirmLabel: "Remove",
+        isDestructive: true,
+      },
+      () => mutateAsync().then(onRemoved),
+    );
   return (
     <Button
       variant="danger"

@@ -2,13 +2,13 @@ import type { StageDto, StageFieldDto } from "@roundbook/backend/stages/dto/stag
 import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/controls/Button";
+import { OrderButtons } from "@/components/controls/OrderButtons";
 import { Card } from "@/components/display/Card";
 import { ListRow } from "@/components/display/ListRow";
 import { showErrorToast } from "@/components/overlays/feedback";
 import { EmptyState } from "@/components/states/EmptyState";
 import { stagesApi } from "@/lib/api/resources/stages";
 import { joinDetails } from "@/lib/format/text";
-import { OrderButtons } from "./OrderButtons";
 import { FIELD_TYPE_LABELS } from "./stage-display";
 import { useStagesMutation } from "./stage-queries";
 import { StageFieldSheet } from "./StageFieldSheet";

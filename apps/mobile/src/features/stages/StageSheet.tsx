@@ -6,6 +6,7 @@ import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
 import { useAppForm } from "@/components/forms/use-app-form";
 import { stagesApi } from "@/lib/api/resources/stages";
+import { parseOptionalNumber } from "@/lib/format/numbers";
 import { generateId } from "@/lib/ids";
 import { fetchLatestItem, useStagesMutation } from "./stage-queries";
 
@@ -33,7 +34,7 @@ export function StageSheet({
       const body = {
         name,
         percent: Number(percent),
-        quietDays: quietDays ? Number(quietDays) : null,
+        quietDays: parseOptionalNumber(quietDays),
       };
       return stage
         ? stagesApi.updateStage(id, { ...body, updatedAt })

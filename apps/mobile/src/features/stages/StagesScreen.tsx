@@ -1,6 +1,7 @@
 import type { StageDto } from "@roundbook/backend/stages/dto/stage.dto";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { OrderButtons } from "@/components/controls/OrderButtons";
 import { Badge } from "@/components/display/Badge";
 import { Card } from "@/components/display/Card";
 import { ListRow } from "@/components/display/ListRow";
@@ -10,7 +11,6 @@ import { QueryFallback } from "@/components/states/QueryFallback";
 import { stagesApi } from "@/lib/api/resources/stages";
 import { formatCount } from "@/lib/format/numbers";
 import { joinDetails } from "@/lib/format/text";
-import { OrderButtons } from "./OrderButtons";
 import { STAGE_TONES } from "./stage-display";
 import { useFreshStagesQuery, useStagesMutation } from "./stage-queries";
 import { StageSheet } from "./StageSheet";

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { DecimalField } from "@/components/forms/DecimalField";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { useAppForm } from "@/components/forms/use-app-form";
+import { parseOptionalNumber } from "@/lib/format/numbers";
 import { useSession } from "@/lib/session/account-context";
 import { formatPeriod } from "../figures/figure-format";
 import { fetchLatestTarget, useSetTargetMutation } from "./target-queries";
@@ -33,7 +34,7 @@ export function TargetSheet({
         userId: target.userId,
         month: target.month,
         wonValue: wonValue || null,
-        visits: visits ? Number(visits) : null,
+        visits: parseOptionalNumber(visits),
         updatedAt,
       }),
   });

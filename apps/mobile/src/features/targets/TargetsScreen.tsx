@@ -18,11 +18,11 @@ import { Screen } from "@/components/layout/Screen";
 import { showErrorToast, showToast } from "@/components/overlays/feedback";
 import { EmptyState } from "@/components/states/EmptyState";
 import { useTheme } from "@/components/theme/use-theme";
+import { filterBySearch } from "@/lib/filter-by-search";
 import { formatCount, formatMoney } from "@/lib/format/numbers";
 import { joinDetails } from "@/lib/format/text";
 import { useCompanyToday, useSession } from "@/lib/session/account-context";
 import { formatPeriod, formatPersonName } from "../figures/figure-format";
-import { filterByName } from "../figures/filter-by-name";
 import { useCopyTargetsMutation, useTargetsQuery } from "./target-queries";
 import { TargetSheet } from "./TargetSheet";
 
@@ -81,7 +81,8 @@ export function TargetsScreen(): ReactNode {
   const query = useTargetsQuery(month);
   const [search, setSearch] = useState("");
   const [editedTarget, setEditedTarget] = useState<TargetDto>();
-  const targets = query.data && filterByName(query.data, search);
+  const targets =
+    query.data && filterBySearch(query.data, search, ({ displayName }) => displayName);
 
   return (
     <Screen

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { Card } from "@/components/display/Card";
 import { ShowMoreButton } from "@/components/layout/ShowMoreButton";
-import { requestConfirmation, showErrorToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation } from "@/components/overlays/feedback";
 import { EmptyState } from "@/components/states/EmptyState";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { formatDateTime } from "@/lib/format/dates";
@@ -16,15 +16,17 @@ import {
   useSignOutOtherDevicesMutation,
 } from "./user-security-queries";
 
-async function confirmSignOut(subject: string, signOut: () => Promise<void>): Promise<void> {
-  const isConfirmed = await requestConfirmation({
-    title: `Sign out ${subject}?`,
-    message:
-      "Access stops at once. Offline copies are wiped when a device next connects, and its unsent work is kept.",
-    confirmLabel: "Sign out",
-    isDestructive: true,
-  });
-  if (isConfirmed) await signOut().catch(showErrorToast);
+function confirmSignOut(subject: string, signOut: () => Promise<void>): Promise<void> {
+  return runAfterConfirmation(
+    {
+      title: `Sign out ${subject}?`,
+      message:
+        "Access stops at once. Offline copies are wiped when a device next connects, and its unsent work is kept.",
+      confirmLabel: "Sign out",
+      isDestructive: true,
+    },
+    signOut,
+  );
 }
 
 function DeviceRow({ userId, device }: { userId: string; device: DeviceDto }): ReactNode {

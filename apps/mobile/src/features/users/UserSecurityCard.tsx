@@ -3,7 +3,7 @@ import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import { type ReactNode, useState } from "react";
 import { Card } from "@/components/display/Card";
-import { requestConfirmation, showErrorToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation } from "@/components/overlays/feedback";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { SettingRow } from "../settings/SettingRow";
 import { ResetPasswordSheet } from "./ResetPasswordSheet";
@@ -23,16 +23,17 @@ export function UserSecurityCard({ user }: { user: UserDto }): ReactNode {
   const { mustChangePassword, hasTwoStep, requiresTwoStep } = query.data;
   const offStatus = requiresTwoStep ? "Required, and not set up yet" : "Off";
 
-  const confirmTwoStepReset = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: `Reset two-step sign-in for ${user.displayName}?`,
-      message:
-        "Their authenticator app and recovery codes stop working, and they are signed out on every device.",
-      confirmLabel: "Reset",
-      isDestructive: true,
-    });
-    if (isConfirmed) resetTwoStep.mutate(undefined, { onError: showErrorToast });
-  };
+  const confirmTwoStepReset = (): Promise<void> =>
+    runAfterConfirmation(
+      {
+        title: `Reset two-step sign-in for ${user.displayName}?`,
+        message:
+          "Their authenticator app and recovery codes stop working, and they are signed out on every device.",
+        confirmLabel: "Reset",
+        isDestructive: true,
+      },
+      resetTwoStep.mutateAsync,
+    );
 
   return (
     <Card title="Sign-in" hasRows>

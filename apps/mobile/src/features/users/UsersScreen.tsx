@@ -1,6 +1,5 @@
 import type { UserDto } from "@roundbook/backend/users/dto/user.dto";
 import { ROLE_LABELS } from "@roundbook/domain/roles";
-import { buildSearchText, matchesSearchTerms, parseSearchTerms } from "@roundbook/domain/search";
 import { router } from "expo-router";
 import SearchXIcon from "lucide-react-native/icons/search-x";
 import { type ReactNode, useMemo, useState } from "react";
@@ -11,6 +10,7 @@ import { SearchBox } from "@/components/controls/SearchBox";
 import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
+import { filterBySearch } from "@/lib/filter-by-search";
 import { formatCount } from "@/lib/format/numbers";
 import { useUsersQuery } from "./user-queries";
 import { UserRow } from "./UserRow";
@@ -24,12 +24,8 @@ const STATUS_OPTIONS = toOptions({
 });
 
 function filterUsers(users: UserDto[], { search, role, status }: typeof NO_FILTERS): UserDto[] {
-  const terms = parseSearchTerms(search);
-  return users.filter(
-    (user) =>
-      (!role || user.role === role) &&
-      (!status || user.active === (status === "active")) &&
-      matchesSearchTerms(buildSearchText({ name: `${user.displayName} ${user.account}` }), terms),
+  return filterBySearch(users, search, (user) => `${user.displayName} ${user.account}`).filter(
+    (user) => (!role || user.role === role) && (!status || user.active === (status === "active")),
   );
 }
 

@@ -1,7 +1,7 @@
 import TrashIcon from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
-import { requestConfirmation, showErrorToast, showToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation, showToast } from "@/components/overlays/feedback";
 import { useDeleteVisitMutation, type Visit } from "./visit-queries";
 
 type DeleteVisitButtonProps = {
@@ -12,20 +12,22 @@ type DeleteVisitButtonProps = {
 export function DeleteVisitButton({ visit, onDeleted }: DeleteVisitButtonProps): ReactNode {
   const mutation = useDeleteVisitMutation();
 
-  const deleteVisit = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: "Delete this visit?",
-      message: visit.workLogId
-        ? "Its work log and follow-up are deleted with it."
-        : "It is removed from the customer's visits and from your figures.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await mutation.mutateAsync(visit.id);
-    onDeleted();
-    showToast("Visit deleted");
-  };
+  const deleteVisit = (): Promise<void> =>
+    runAfterConfirmation(
+      {
+        title: "Delete this visit?",
+        message: visit.workLogId
+          ? "Its work log and follow-up are deleted with it."
+          : "It is removed from the customer's visits and from your figures.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      },
+      async () => {
+        await mutation.mutateAsync(visit.id);
+        onDeleted();
+        showToast("Visit deleted");
+      },
+    );
 
   return (
     <Button
@@ -35,7 +37,7 @@ export function DeleteVisitButton({ visit, onDeleted }: DeleteVisitButtonProps):
       needsConnection
       isDisabled={visit.syncStatus !== undefined}
       isBusy={mutation.isPending}
-      onPress={() => deleteVisit().catch(showErrorToast)}
+      onPress={deleteVisit}
     />
   );
 }

@@ -8,7 +8,7 @@ import { Card } from "@/components/display/Card";
 import { ListRow } from "@/components/display/ListRow";
 import { SyncBadge } from "@/components/display/SyncBadge";
 import { ActionMenu } from "@/components/overlays/ActionMenu";
-import { requestConfirmation, showErrorToast, showToast } from "@/components/overlays/feedback";
+import { runAfterConfirmation, showToast } from "@/components/overlays/feedback";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { formatDateTime } from "@/lib/format/dates";
@@ -18,17 +18,19 @@ import { WorkLogText } from "./WorkLogText";
 
 function OwnLogMenu({ log }: { log: WorkLog }): ReactNode {
   const mutation = useDeleteWorkLogMutation();
-  const deleteLog = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: "Delete your work log?",
-      message: "Its visit and follow-up are deleted with it.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await mutation.mutateAsync(log.id);
-    showToast("Work log deleted");
-  };
+  const deleteLog = (): Promise<void> =>
+    runAfterConfirmation(
+      {
+        title: "Delete your work log?",
+        message: "Its visit and follow-up are deleted with it.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      },
+      async () => {
+        await mutation.mutateAsync(log.id);
+        showToast("Work log deleted");
+      },
+    );
   return (
     <ActionMenu
       title="Your work log"
@@ -44,7 +46,7 @@ function OwnLogMenu({ log }: { log: WorkLog }): ReactNode {
           icon: TrashIcon,
           isDestructive: true,
           needsConnection: true,
-          onPress: () => deleteLog().catch(showErrorToast),
+          onPress: deleteLog,
         },
       ]}
     />

@@ -64,3 +64,8 @@ export function toDecimalInput(decimal: string): string {
 export function fromDecimalInput(text: string): string | null {
   return parseTypedDecimal(text, decimalSeparator);
 }
+
+/** The number in a DecimalField's value, or null when the field is empty. */
+export function parseOptionalNumber(decimal: string): number | null {
+  return decimal ? Number(decimal) : null;
+}

@@ -27,6 +27,13 @@ export function openAuthenticator(otpauthUri: string): void {
   openUrl(otpauthUri, "This device has no authenticator app");
 }
 
+export function openCalendarSubscription(feedUrl: string): void {
+  openUrl(
+    feedUrl.replace(/^https?:/, "webcal:"),
+    "No calendar app opened. Copy the address instead.",
+  );
+}
+
 export function openAddress(address: string): void {
   const query = encodeURIComponent(address.replace(/\s*\n\s*/g, ", "));
   const url = Platform.select({

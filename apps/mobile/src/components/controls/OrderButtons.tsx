@@ -1,8 +1,8 @@
 import ArrowDownIcon from "lucide-react-native/icons/arrow-down";
 import ArrowUpIcon from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
-import { IconButton } from "@/components/controls/IconButton";
 import { useIsOnline } from "@/lib/offline/connectivity";
+import { IconButton } from "./IconButton";
 
 type OrderButtonsProps<Item> = {
   name: string;
