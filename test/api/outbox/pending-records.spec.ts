@@ -27,6 +27,11 @@ test("a refused visit keeps its text in the list", () => {
   assert.deepEqual([summary, syncStatus], ["Met the buyer", "refused"]);
 });
 
+test("a waiting visit is the customer's last visit, without marking the customer", () => {
+  const { lastVisitAt, syncStatus } = applyToCustomer({ ...VISIT, status: "waiting" });
+  assert.deepEqual([lastVisitAt, syncStatus], [VISIT.body.visitedAt, undefined]);
+});
+
 test("a refused visit is not the customer's last visit", () => {
   assert.deepEqual(applyToCustomer({ ...VISIT, status: "refused" }), CUSTOMER);
 });
@@ -39,7 +44,7 @@ test("a refused star marks the customer without starring it", () => {
 });
 
 test("a later write does not hide that an earlier one was refused", () => {
-  const customer = applyToCustomer({ ...STAR, status: "refused" }, { ...VISIT, status: "waiting" });
+  const customer = applyToCustomer({ ...STAR, status: "refused" }, { ...STAR, status: "waiting" });
   assert.equal(customer.syncStatus, "refused");
 });
 

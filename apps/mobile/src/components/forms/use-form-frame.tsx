@@ -1,9 +1,9 @@
-import { useNavigation } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import type { FieldValues } from "react-hook-form";
 import { View } from "react-native";
-import { preventTabClose } from "@/lib/platform/browser-tabs";
+import { guardHistoryButtons, preventTabClose } from "@/lib/platform/browser-tabs";
 import { Button } from "../controls/Button";
 import { Notice } from "../display/Notice";
 import { requestConfirmation } from "../overlays/feedback";
@@ -68,7 +68,14 @@ export function useFormFrame<Values extends FieldValues>(
     return isConfirmed;
   };
 
-  // For a sheet this guards the screen under it, which a browser's Back button can remove.
+  const guardsHistory = useIsFocused() && form.isDirty;
+  const confirmLeaving = useEffectEvent(async () => isSaved.current || confirmDiscard());
+  useEffect(
+    () => (guardsHistory ? guardHistoryButtons(() => confirmLeaving()) : undefined),
+    [guardsHistory],
+  );
+
+  // For a sheet this guards the screen under it.
   usePreventRemove(form.isDirty, ({ data }) => {
     if (isSaved.current || canLeave) navigation.dispatch(data.action);
     else

@@ -28,7 +28,7 @@ export function buildVisitEffectPreviews(
   if (!lastVisitAt || lastVisitAt < visitedAt) {
     // The next due date depends on the group's interval, and arrives from the server.
     const fields = { lastVisitAt: visitedAt, visitDueOn: null };
-    previews.push({ resource: "customer", recordId: customerId, fields });
+    previews.push({ resource: "customer", recordId: customerId, fields, isDerived: true });
   }
   return previews;
 }

@@ -18,6 +18,8 @@ export type RecordPreview = {
   /** The whole DTO when `isNew`, otherwise only the changed fields. */
   fields: object;
   isNew?: boolean;
+  /** The server computes these fields, so the record itself is not marked as waiting. */
+  isDerived?: boolean;
 };
 
 export type WrittenRecord =

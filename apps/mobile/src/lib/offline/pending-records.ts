@@ -37,12 +37,12 @@ export function applyPendingWrites<Item extends { id: string }>(
   for (const item of items) {
     // A sentAt in the future means that the clock was set back. It would outrank every later fetch.
     if (item.sentAt !== undefined && (item.sentAt <= fetchedAt || item.sentAt > now)) continue;
-    const itemStatus = item.status === "sent" ? undefined : item.status;
     for (const preview of selectPreviews(item)) {
       if (preview.resource !== resource) continue;
       const fields = preview.fields as Item;
       const record = recordsById.get(preview.recordId);
       if (!record && !(preview.isNew && includesNewRecord?.(fields))) continue;
+      const itemStatus = item.status === "sent" || preview.isDerived ? undefined : item.status;
       const syncStatus =
         record?.syncStatus === "refused" ? "refused" : (itemStatus ?? record?.syncStatus);
       recordsById.set(preview.recordId, { ...record, ...fields, syncStatus });

@@ -20,3 +20,21 @@ export function subscribeToOtherTabs(listener: (storageKey: string) => void): ()
 export function preventTabClose(): () => void {
   return addWindowListener("beforeunload", (event) => event.preventDefault());
 }
+
+/**
+ * Holds the browser's Back and Forward until `confirmLeaving` agrees. The router follows them with
+ * a reset of its root, which usePreventRemove in a nested screen never sees.
+ */
+export function guardHistoryButtons(confirmLeaving: () => Promise<boolean>): () => void {
+  // Older browsers lack the Navigation API.
+  if (Platform.OS !== "web" || !window.navigation) return () => undefined;
+  const { navigation } = window;
+  const holdTraversal = (event: NavigateEvent): void => {
+    if (event.navigationType !== "traverse" || !event.userInitiated || !event.cancelable) return;
+    const { key } = event.destination;
+    event.preventDefault();
+    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.traverseTo(key));
+  };
+  navigation.addEventListener("navigate", holdTraversal);
+  return () => navigation.removeEventListener("navigate", holdTraversal);
+}
