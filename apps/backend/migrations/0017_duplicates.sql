@@ -59,7 +59,7 @@ CREATE TABLE customer_match_key (
   created_at timestamptz(3) NOT NULL, -- of the customer
   is_repeat boolean NOT NULL, -- an older customer has the key, or had it when the flag was set
   match_key text COLLATE "C" NOT NULL,
-  PRIMARY KEY (company_id, match_key, created_at, customer_id)
+  PRIMARY KEY (company_id, match_key, created_at, customer_id) INCLUDE (is_repeat)
 );
 CREATE INDEX ON customer_match_key (company_id, created_at, customer_id) INCLUDE (match_key)
   WHERE is_repeat;

@@ -101,7 +101,9 @@ export class DuplicatesRepository {
       WHERE lower_customer_id = ${lowerId} AND higher_customer_id = ${higherId}`);
   }
 
+  /** Reads every match key of the company, which can take longer than a request may. */
   async correctRepeatFlags(tenant: Tenant): Promise<void> {
+    await tenant.db.execute(sql`SET LOCAL statement_timeout = '5min'`);
     await tenant.db.execute(sql`
       WITH incorrect AS MATERIALIZED (
         SELECT * FROM (
