@@ -53,7 +53,7 @@ test("a manager hands over everything that a search matches", async (t) => {
   const { manager, owner, colleague, listValues } = await createBook();
   const page = await openPage(t, manager, "/customers?q=tiles");
   await pressButton(page, "Select");
-  await toggleCheckbox(page, "Select all 2");
+  await toggleCheckbox(page, "Select all (2)");
   await pressButton(page, "Handover");
   await selectOption(page, "New owner", "Colin Colleague");
   await fillFields(page, { "Handover note": "New territories from March" });
@@ -67,7 +67,7 @@ test("a manager releases all customers but one to the pool", async (t) => {
   const { manager, owner, listValues } = await createBook();
   const page = await openPage(t, manager, "/customers");
   await pressButton(page, "Select");
-  await toggleCheckbox(page, "Select all 3");
+  await toggleCheckbox(page, "Select all (3)");
   await toggleCheckbox(page, "Birch Tiles");
   await waitForText(page, "2 selected");
   await assertAccessible(page, "selection");
@@ -84,7 +84,7 @@ test("a new search ends Select all, and keeps customers chosen one by one", asyn
   await createGroup(manager);
   const page = await openPage(t, manager, "/customers");
   await pressButton(page, "Select");
-  await toggleCheckbox(page, "Select all 3");
+  await toggleCheckbox(page, "Select all (3)");
   await fillFields(page, { "Search customers": "acme" });
   await waitForText(page, "0 selected");
   await toggleCheckbox(page, "Acme Tiles");

@@ -46,6 +46,15 @@ test("one screen deactivates a leaver and shares out all their work", async (t) 
     assert.equal((await user.get("/home")).openOpportunities, 1);
 });
 
+test("keeping work with its customer asks who gets the rest", async (t) => {
+  const { admin, manager } = await createLeaver();
+  const page = await openPage(t, admin, `/settings/users/${manager.id}/deactivate`);
+  await page.getByRole("checkbox", { name: "Keep work with its customer" }).click();
+  await pressButton(page, "Deactivate");
+  await waitForText(page, /^Choose a person in each field above/);
+  assert.equal((await admin.get(`/users/${manager.id}`)).active, true);
+});
+
 test("a deactivated user's remaining work is shared out later", async (t) => {
   const { admin, manager } = await createLeaver();
   await admin.post(`/users/${manager.id}/deactivate`, {});

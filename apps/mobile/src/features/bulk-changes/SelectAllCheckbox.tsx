@@ -10,7 +10,7 @@ export function SelectAllCheckbox({ selection }: { selection: CustomerSelection 
   const isDisabled = matchCount === 0 || isOverLimit;
   return (
     <Checkbox
-      label={isDisabled ? "Select all" : `Select all ${formatNumber(matchCount)} that you can edit`}
+      label={isDisabled ? "Select all" : `Select all (${formatNumber(matchCount)})`}
       detail={isOverLimit ? BULK_LIMIT_MESSAGE : undefined}
       isChecked={includesAllMatches && count === matchCount}
       isDisabled={isDisabled}

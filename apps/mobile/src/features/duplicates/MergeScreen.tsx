@@ -10,7 +10,7 @@ import { Card } from "@/components/display/Card";
 import { DetailRow } from "@/components/display/DetailRow";
 import { Notice } from "@/components/display/Notice";
 import { Text } from "@/components/display/Text";
-import { Grid } from "@/components/layout/Grid";
+import { Grid, useHasMultipleColumns } from "@/components/layout/Grid";
 import { Screen } from "@/components/layout/Screen";
 import { requestConfirmation, showToast } from "@/components/overlays/feedback";
 import { QueryFallback } from "@/components/states/QueryFallback";
@@ -26,6 +26,7 @@ const LIST_PATH = "/settings/duplicates";
 
 function MergeForm({ first, second }: { first: CustomerDto; second: CustomerDto }): ReactNode {
   const { tw, isWide } = useTheme();
+  const hasColumns = useHasMultipleColumns();
   const [survivorId, setSurvivorId] = useState(first.id);
   const { mutateAsync: mergeCustomers, isPending, error } = useMergeMutation();
   const [survivor, duplicate] = survivorId === first.id ? [first, second] : [second, first];
@@ -69,29 +70,33 @@ function MergeForm({ first, second }: { first: CustomerDto; second: CustomerDto 
         Choose the customer to keep. It gets every contact, opportunity, event, visit and watcher of
         the other.
       </Text>
-      <View role="radiogroup" aria-label="Customer to keep">
-        <Grid wideColumns={2}>
-          {[first, second].map((customer) => (
-            <SurvivorCard
-              key={customer.id}
-              customer={customer}
-              isSelected={customer === survivor}
-              onSelect={() => setSurvivorId(customer.id)}
+      <View style={tw.style(hasColumns ? "flex-row items-start gap-4" : "gap-3")}>
+        <View role="radiogroup" aria-label="Customer to keep" style={hasColumns && { flex: 2 }}>
+          <Grid wideColumns={2}>
+            {[first, second].map((customer) => (
+              <SurvivorCard
+                key={customer.id}
+                customer={customer}
+                isSelected={customer === survivor}
+                onSelect={() => setSurvivorId(customer.id)}
+              />
+            ))}
+          </Grid>
+        </View>
+        <View style={tw.style("gap-3", hasColumns && "flex-1")}>
+          {duplicate.ownerId !== null && duplicate.ownerId !== combined.ownerId && (
+            <Notice
+              tone="warning"
+              message={`${duplicate.ownerName} will no longer own this customer`}
+              detail="They keep their own opportunities, follow-ups and events."
             />
-          ))}
-        </Grid>
+          )}
+          <Card title="After the merge" hasRows>
+            <DetailRow label={CUSTOMER_FIELD_LABELS.name} value={combined.name} />
+            <MergeFieldRows customer={combined} />
+          </Card>
+        </View>
       </View>
-      {duplicate.ownerId !== null && duplicate.ownerId !== combined.ownerId && (
-        <Notice
-          tone="warning"
-          message={`${duplicate.ownerName} will no longer own this customer`}
-          detail="They keep their own opportunities, follow-ups and events."
-        />
-      )}
-      <Card title="After the merge" hasRows>
-        <DetailRow label={CUSTOMER_FIELD_LABELS.name} value={combined.name} />
-        <MergeFieldRows customer={combined} />
-      </Card>
     </Screen>
   );
 }

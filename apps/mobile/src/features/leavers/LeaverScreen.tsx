@@ -24,8 +24,7 @@ function LeaverForm({ leaver, work }: { leaver: UserDto; work: HeldWorkDto }): R
   return (
     <FormScreen
       form={form}
-      title={active ? "Deactivate user" : "Share out work"}
-      subtitle={displayName}
+      title={active ? `Deactivate ${displayName}` : `Share out the work of ${displayName}`}
       submitLabel={active ? "Deactivate" : "Share out"}
       backTo={`/settings/users/${id}`}
       needsConnection
