@@ -2,6 +2,7 @@ import { Module } from "@nestjs/common";
 import { CurrencyRatesModule } from "../companies/currency-rates.module.ts";
 import { CustomerAccessModule } from "../customers/customer-access.module.ts";
 import { StagesModule } from "../stages/stages.module.ts";
+import { UsersModule } from "../users/users.module.ts";
 import { BoardController } from "./board.controller.ts";
 import { BoardRepository } from "./board.repository.ts";
 import { BoardService } from "./board.service.ts";
@@ -20,7 +21,7 @@ import { StageRemovalController } from "./stage-removal.controller.ts";
 import { StageRemovalService } from "./stage-removal.service.ts";
 
 @Module({
-  imports: [StagesModule, CustomerAccessModule, CurrencyRatesModule],
+  imports: [StagesModule, CustomerAccessModule, CurrencyRatesModule, UsersModule],
   controllers: [OpportunitiesController, BoardController, StageRemovalController],
   providers: [
     OpportunitiesService,

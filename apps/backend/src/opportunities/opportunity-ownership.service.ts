@@ -1,17 +1,16 @@
 import { Injectable } from "@nestjs/common";
 import type { Caller, Tenant } from "../access/caller.ts";
 import { isInTeam } from "../access/visibility.ts";
+import { UsersService } from "../users/users.service.ts";
 import type { WorkTransfer } from "../users/work-transfer.ts";
 import { OpportunityOwnershipRepository } from "./opportunity-ownership.repository.ts";
 
 @Injectable()
 export class OpportunityOwnershipService {
-  constructor(private readonly repository: OpportunityOwnershipRepository) {}
-
-  /** Counts those of every owner. The caller has locked the customer. */
-  countOpen(tenant: Tenant, customerId: string): Promise<number> {
-    return this.repository.countOpen(tenant, customerId);
-  }
+  constructor(
+    private readonly repository: OpportunityOwnershipRepository,
+    private readonly users: UsersService,
+  ) {}
 
   /** Returns how many changed owner. The caller has locked the customers. */
   transferOpen(tenant: Tenant, customerIds: readonly string[], toUserId: string): Promise<number> {
@@ -27,7 +26,7 @@ export class OpportunityOwnershipService {
   async chooseOwnerId(caller: Caller, candidateIds: readonly (string | null)[]): Promise<string> {
     for (const id of candidateIds) {
       if (id === null || !isInTeam(caller, id)) continue;
-      if (id === caller.userId || (await this.repository.lockActiveUser(caller, id))) return id;
+      if (id === caller.userId || (await this.users.lockActiveUser(caller, id))) return id;
     }
     return caller.userId;
   }

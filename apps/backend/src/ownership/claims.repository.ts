@@ -2,6 +2,7 @@ import { Injectable } from "@nestjs/common";
 import type { Caller } from "../access/caller.ts";
 import { buildCustomerColumns } from "../customers/customer-sql.ts";
 import type { CustomerDto } from "../customers/dto/customer.dto.ts";
+import { acquireAdvisoryLock } from "../database/advisory-lock.ts";
 import { preparedSql, sql } from "../database/sql.ts";
 
 @Injectable()
@@ -31,10 +32,7 @@ export class ClaimsRepository {
 
   /** Serializes one user's claims until the commit, so that each one counts those before it. */
   async lockClaims(caller: Caller): Promise<void> {
-    const lockName = `claims:${caller.companyId}:${caller.userId}`;
-    await caller.db.execute(
-      preparedSql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`,
-    );
+    await acquireAdvisoryLock(caller.db, `claims:${caller.companyId}:${caller.userId}`);
   }
 
   /** The customers that the caller claimed and has owned ever since. */

@@ -1,15 +1,12 @@
 import { Injectable } from "@nestjs/common";
 import type { OwnerChangeKind } from "@roundbook/domain/ownership";
-import type { Caller, Tenant } from "../access/caller.ts";
+import type { Actor, Caller } from "../access/caller.ts";
 import { buildCustomerEditability, buildOpportunityVisibility } from "../access/visibility.ts";
 import { preparedSql, sql } from "../database/sql.ts";
 
 export type LockedCustomer = { id: string; name: string; ownerId: string | null };
 
 export type OwnerChange = { kind: OwnerChangeKind; toUserId: string | null; note?: string };
-
-/** A Caller, or a bare Tenant for a scheduled job. */
-export type Actor = Tenant & { userId?: string };
 
 @Injectable()
 export class OwnerChangesRepository {

@@ -1,6 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import { MAX_PAGE_SIZE } from "@roundbook/domain/request-limits";
-import type { Caller, Tenant } from "../access/caller.ts";
+import type { Actor, Caller, Tenant } from "../access/caller.ts";
 import { AuditService } from "../audit/audit.service.ts";
 import { FollowUpsService } from "../follow-ups/follow-ups.service.ts";
 import { OpportunityOwnershipService } from "../opportunities/opportunity-ownership.service.ts";
@@ -8,7 +8,6 @@ import { RealtimeService } from "../realtime/realtime.service.ts";
 import { UsersService } from "../users/users.service.ts";
 import type { AssignCustomerDto, HandOverCustomerDto } from "./dto/change-owner.dto.ts";
 import {
-  type Actor,
   type LockedCustomer,
   type OwnerChange,
   OwnerChangesRepository,

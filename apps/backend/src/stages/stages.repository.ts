@@ -1,18 +1,10 @@
 import { Injectable } from "@nestjs/common";
 import type { StageKind } from "@roundbook/domain/stages";
 import type { Tenant } from "../access/caller.ts";
+import { acquireAdvisoryLock, type AdvisoryLockMode } from "../database/advisory-lock.ts";
 import { buildAssignments, formatJsonTimestamp, preparedSql, sql } from "../database/sql.ts";
 import type { CreateStageDto, UpdateStageDto } from "./dto/save-stage.dto.ts";
 import type { StageDto } from "./dto/stage.dto.ts";
-
-const LOCK_FUNCTIONS = {
-  // For putting an opportunity into a stage.
-  share: sql`pg_advisory_xact_lock_shared`,
-  // For changing the stages, their forms or their tools.
-  update: sql`pg_advisory_xact_lock`,
-};
-
-export type StagesLock = keyof typeof LOCK_FUNCTIONS;
 
 type NewStage = CreateStageDto & {
   id: string;
@@ -41,11 +33,8 @@ export const STAGE_SELECT = sql`
 @Injectable()
 export class StagesRepository {
   /** An advisory lock, because the ordering rules span rows, including ones not yet inserted. */
-  async lockStages(tenant: Tenant, lock: StagesLock): Promise<void> {
-    const lockName = `stages:${tenant.companyId}`;
-    await tenant.db.execute(
-      preparedSql`SELECT ${LOCK_FUNCTIONS[lock]}(hashtextextended(${lockName}, 0))`,
-    );
+  async lockStages(tenant: Tenant, lock: AdvisoryLockMode): Promise<void> {
+    await acquireAdvisoryLock(tenant.db, `stages:${tenant.companyId}`, lock);
   }
 
   listStages(tenant: Tenant): Promise<StageDto[]> {

@@ -13,10 +13,11 @@ import {
 import type { PageQueryDto } from "../common/dto/page.dto.ts";
 import { IntegerKeyType } from "../common/numeric-keys.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
+import type { AdvisoryLockMode } from "../database/advisory-lock.ts";
 import type { CreateStageDto, ReorderStagesDto, UpdateStageDto } from "./dto/save-stage.dto.ts";
 import type { StageDto, StagePageDto } from "./dto/stage.dto.ts";
 import { assertUniqueName, assertValidChanges, isOpenStage, requireById } from "./stage-checks.ts";
-import { type StagesLock, StagesRepository } from "./stages.repository.ts";
+import { StagesRepository } from "./stages.repository.ts";
 
 /** The answer to a repeated create after the stage was removed. */
 function describeRemovedStage(
@@ -55,8 +56,11 @@ export class StagesService {
     return buildPage(remainingStages, page, ({ sortOrder }) => [String(sortOrder)]);
   }
 
-  /** Returns the stages, which no other transaction can change until this one ends. */
-  async lockStages(tenant: Tenant, lock: StagesLock): Promise<StageDto[]> {
+  /**
+   * Returns the stages, which no other transaction can change until this one ends. "share" is for
+   * putting an opportunity into a stage, and "update" for changing stages, forms or tools.
+   */
+  async lockStages(tenant: Tenant, lock: AdvisoryLockMode): Promise<StageDto[]> {
     await this.repository.lockStages(tenant, lock);
     return this.listStages(tenant);
   }

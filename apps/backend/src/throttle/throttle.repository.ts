@@ -1,5 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import type { Tenant } from "../access/caller.ts";
+import { acquireAdvisoryLock } from "../database/advisory-lock.ts";
 import { preparedSql } from "../database/sql.ts";
 
 /** An unknown company code has no tenant. */
@@ -13,9 +14,7 @@ export type FailureCounts = { pairCount: number; subjectCount: number; addressCo
 @Injectable()
 export class ThrottleRepository {
   async lockSubject({ db }: ThrottleScope, { subjectHash }: ThrottleKey): Promise<void> {
-    await db.execute(
-      preparedSql`SELECT pg_advisory_xact_lock(hashtextextended(${subjectHash}, 0))`,
-    );
+    await acquireAdvisoryLock(db, subjectHash);
   }
 
   async lockAddress({ db }: ThrottleScope, { address }: ThrottleKey): Promise<void> {

@@ -3,6 +3,7 @@ import type { Role } from "@roundbook/domain/roles";
 import type { Actor, Caller, Tenant } from "../access/caller.ts";
 import { buildTeamCondition } from "../access/visibility.ts";
 import type { PageRequest } from "../common/paging.ts";
+import { acquireAdvisoryLock } from "../database/advisory-lock.ts";
 import { buildAssignments, joinConditions, preparedSql, type Sql, sql } from "../database/sql.ts";
 import type { UserSecurityDto } from "./dto/user-security.dto.ts";
 import type { UserDto } from "./dto/user.dto.ts";
@@ -65,8 +66,7 @@ export class UsersRepository {
 
   /** Serializes a company's user changes: the cycle and last-administrator checks span many rows. */
   async lockDirectory(tenant: Tenant): Promise<void> {
-    await tenant.db.execute(preparedSql`
-      SELECT pg_advisory_xact_lock(hashtextextended(${`users:${tenant.companyId}`}, 0))`);
+    await acquireAdvisoryLock(tenant.db, `users:${tenant.companyId}`);
   }
 
   /** True when `userId` is `rootId`, or reports to `rootId` at any depth. */

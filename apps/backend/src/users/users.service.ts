@@ -46,6 +46,11 @@ export class UsersService {
     return users;
   }
 
+  /** Returns false for a deactivated user. Otherwise a concurrent deactivation waits for the commit. */
+  async lockActiveUser(tenant: Tenant, userId: string): Promise<boolean> {
+    return (await this.repository.lockActiveUsers(tenant, [userId])).length > 0;
+  }
+
   async addUser(actor: Actor, user: NewUser): Promise<string> {
     await this.repository.lockDirectory(actor);
     const id = await this.repository.insertUser(actor, {
