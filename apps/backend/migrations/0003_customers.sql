@@ -13,6 +13,10 @@ CREATE TABLE customer_group (
 CALL protect_tenant_table('customer_group');
 CALL track_updated_at('customer_group', 'name', 'visit_interval_days');
 
+-- Removed groups, kept so that a repeated create does not revive one.
+CREATE TABLE removed_group (LIKE customer_group INCLUDING ALL, FOREIGN KEY (company_id) REFERENCES company);
+CALL protect_tenant_table('removed_group');
+
 CREATE TABLE customer (
   company_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),

@@ -60,15 +60,17 @@ export class BulkChangesService {
 
   async groupCustomers(caller: Caller, request: BulkGroupDto): Promise<BulkResultDto> {
     const { groupId } = request;
+    const customers = await this.lockSelection(caller, request);
     if (groupId) await this.groups.requireGroup(caller, groupId);
     const groupName = await this.repository.findGroupName(caller, groupId);
     const description = groupName ? `Set the group to ${groupName}` : "Removed the group";
-    return this.editCustomers(caller, request, description, () => ({ groupId, groupName }));
+    return this.editCustomers(caller, customers, description, () => ({ groupId, groupName }));
   }
 
-  tagCustomers(caller: Caller, request: BulkTagDto): Promise<BulkResultDto> {
+  async tagCustomers(caller: Caller, request: BulkTagDto): Promise<BulkResultDto> {
     const description = `${request.operation === "add" ? "Added" : "Removed"} the tag ${request.tag}`;
-    return this.editCustomers(caller, request, description, (customer) => ({
+    const customers = await this.lockSelection(caller, request);
+    return this.editCustomers(caller, customers, description, (customer) => ({
       tags: applyTagOperation(customer, request),
     }));
   }
@@ -94,11 +96,11 @@ export class BulkChangesService {
 
   private async editCustomers(
     caller: Caller,
-    selection: CustomerSelectionDto,
+    customers: SelectedCustomer[],
     description: string,
     getNewValues: (customer: SelectedCustomer) => Partial<SelectedCustomer>,
   ): Promise<BulkResultDto> {
-    const edits = (await this.lockSelection(caller, selection))
+    const edits = customers
       .map((before) => {
         const after = { ...before, ...getNewValues(before) };
         return { after, changes: listFieldChanges(before, after) };

@@ -39,7 +39,7 @@ export class GroupsService {
 
   /** Checks a request's groupId, and keeps the group from being removed until the commit. */
   async requireGroup(caller: Caller, groupId: string): Promise<void> {
-    if (!(await this.repository.findGroup(caller, groupId))) {
+    if (!(await this.repository.lockGroup(caller, groupId))) {
       throw new InvalidFieldsError({ groupId: "This group no longer exists" });
     }
   }

@@ -3,6 +3,11 @@ import { test } from "node:test";
 import { createCustomer, createGroup } from "../../../testing/customer-fixtures.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
 import { createVisit } from "../../../testing/visit-fixtures.ts";
+import { waitUntil } from "../../../testing/wait-until.ts";
+import { CustomerAccessService } from "../../customers/customer-access.service.ts";
+import { CustomersService } from "../../customers/customers.service.ts";
+import { DatabaseService } from "../../database/database.service.ts";
+import { sql } from "../../database/sql.ts";
 
 const server = await startTestServer();
 
@@ -69,4 +74,23 @@ test("a visit interval ends at midnight in the company's time zone", async (t) =
   server.clock.setTime("2027-08-23T17:10:00Z");
   const [overdueCustomer] = await manager.getAllItems("/customers?visitOverdue=true");
   assert.equal(overdueCustomer.visitDueOn, "2027-08-23");
+});
+
+test("removing a group during an edit of one of its customers does not deadlock", async () => {
+  const { owner, manager } = await server.createCompany();
+  const { id: groupId } = await createGroup(manager);
+  const { id, updatedAt } = await createCustomer(owner, { groupId });
+  let removal;
+  await server.app.get(DatabaseService).runAsSession(owner.token, async (caller) => {
+    await server.app.get(CustomerAccessService).requireEditable(caller, id, "update");
+    removal = manager.send("DELETE", `/groups/${groupId}`);
+    await waitUntil(() =>
+      caller.db.execute(sql`
+      SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`),
+    );
+    await server.app
+      .get(CustomersService)
+      .updateCustomer(caller, id, { updatedAt, groupId, name: "Birch" });
+  });
+  assert.equal((await removal).status, 204);
 });
