@@ -27,10 +27,13 @@ function buildLookups(idsQuery: Sql, query: Sql): Sql {
  * Adds each row's bucket (the SQL form of getBucketIndex) and a 53-bit hash of all its columns.
  * The hash covers what the caller receives, so no kind of change can go unnoticed.
  */
-function addSyncColumns(query: Sql, bucketKey = "r.id"): Sql {
+function addSyncColumns(query: Sql, { bucketKey = "r.id", hasJsonColumn = false } = {}): Sql {
+  // The record hash is three times faster than formatting the row, but json has no hash function.
+  // It is hashed again because it is linear: under XOR, one change to two rows could cancel out.
+  const content = hasJsonColumn ? sql`r` : sql`hash_record_extended(r, 0)`;
   return sql`
     SELECT r.*, ${rawSql(`get_byte(uuid_send(${bucketKey}), 15) % ${BUCKET_COUNT}`)} AS bucket_index,
-      hashtextextended(r::text COLLATE "C", 0) & ${rawSql(String(Number.MAX_SAFE_INTEGER))} AS row_digest
+      hashtextextended(${content}::text, 0) & ${rawSql(String(Number.MAX_SAFE_INTEGER))} AS row_digest
     FROM (${query}) r`;
 }
 
@@ -61,15 +64,22 @@ export function buildRecordQueries(caller: Caller, ids: BookIds): Record<RecordK
   const workLogs = sql`${buildWorkLogSelect(caller)}
     WHERE l.event_id = scope.id AND l.deleted_at IS NULL AND ${buildWorkLogVisibility(caller)}`;
 
+  const byCustomer = { bucketKey: "r.customer_id" };
+  const hasJsonColumn = true;
   return {
     customers: addSyncColumns(buildLookups(customerIds, customer)),
-    contacts: addSyncColumns(buildLookups(customerIds, contacts), "r.customer_id"),
-    visits: addSyncColumns(buildLookups(customerIds, visits), "r.customer_id"),
-    opportunities: addSyncColumns(buildLookups(opportunityIds, opportunity), "r.customer_id"),
-    followUps: addSyncColumns(buildLookups(followUpIds, followUp), "coalesce(r.customer_id, r.id)"),
-    events: addSyncColumns(buildEventSelect(caller, sql`(${events})`)),
-    workLogs: addSyncColumns(buildLookups(eventIds, workLogs), "r.event_id"),
-    stages: addSyncColumns(STAGE_SELECT),
+    contacts: addSyncColumns(buildLookups(customerIds, contacts), byCustomer),
+    visits: addSyncColumns(buildLookups(customerIds, visits), byCustomer),
+    opportunities: addSyncColumns(buildLookups(opportunityIds, opportunity), {
+      ...byCustomer,
+      hasJsonColumn,
+    }),
+    followUps: addSyncColumns(buildLookups(followUpIds, followUp), {
+      bucketKey: "coalesce(r.customer_id, r.id)",
+    }),
+    events: addSyncColumns(buildEventSelect(caller, sql`(${events})`), { hasJsonColumn }),
+    workLogs: addSyncColumns(buildLookups(eventIds, workLogs), { bucketKey: "r.event_id" }),
+    stages: addSyncColumns(STAGE_SELECT, { hasJsonColumn }),
     groups: addSyncColumns(sql`SELECT ${GROUP_COLUMNS} FROM customer_group`),
     users: addSyncColumns(buildUserSelect(caller)),
   };
