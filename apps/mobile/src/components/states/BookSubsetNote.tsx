@@ -10,7 +10,7 @@ export function BookSubsetNote({ query }: { query: QueryState }): ReactNode {
   if (useIsOnline()) return <QueryFallback query={query} />;
   return (
     <Text variant="caption" color="muted" style={tw`p-3 text-center`}>
-      Showing what is saved on this device. There may be more online.
+      Showing this device's copy. There may be more online.
     </Text>
   );
 }

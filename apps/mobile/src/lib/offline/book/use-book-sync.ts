@@ -7,8 +7,11 @@ import { useAccount } from "../../session/account-context";
 
 /** Lets the screen's own requests go first, and gathers a burst of changes into one sync. */
 const SHORT_DELAY_MS = 1500;
+/** Every device reconnects at once after a server restart. */
+const RECONNECT_DELAY_MS = 5000;
 /** After a failure, and for an event that the whole company may have received. */
 const LONG_DELAY_MS = 20_000;
+const MIN_INTERVAL_MS = 10_000;
 const IDLE_INTERVAL_MS = 10 * 60_000;
 
 type ScheduleSync = (minimumDelayMs: number) => void;
@@ -25,7 +28,7 @@ function subscribeToChanges(
   const hasCustomer = (id: string): boolean =>
     Boolean(book.snapshot.getValue()?.book.findCustomer(id));
   return [
-    onlineManager.subscribe(syncSoonIf),
+    onlineManager.subscribe(() => scheduleSync(RECONNECT_DELAY_MS)),
     focusManager.subscribe(syncSoonIf),
     outbox.items.subscribe(syncSoon),
     queryClient.getMutationCache().subscribe((event) => {
@@ -58,11 +61,15 @@ export function useBookSync(): void {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let dueTime = Infinity;
+    let lastStartTime = -Infinity;
     let isStopped = false;
 
     // The random share spreads the syncs of devices that react to the same event.
     const scheduleSync: ScheduleSync = (minimumDelayMs) => {
-      const delayMs = minimumDelayMs * (1 + Math.random());
+      const delayMs = Math.max(
+        minimumDelayMs * (1 + Math.random()),
+        lastStartTime + MIN_INTERVAL_MS - performance.now(),
+      );
       if (isStopped || performance.now() + delayMs >= dueTime) return;
       clearTimeout(timer);
       dueTime = performance.now() + delayMs;
@@ -71,6 +78,7 @@ export function useBookSync(): void {
     const runSync = async (): Promise<void> => {
       dueTime = Infinity;
       if (!onlineManager.isOnline()) return;
+      lastStartTime = performance.now();
       try {
         await account.book.syncBook();
         scheduleSync(IDLE_INTERVAL_MS);
