@@ -2,9 +2,9 @@ import type { CustomerListQueryDto } from "@roundbook/backend/customers/dto/cust
 import type { CustomerDto } from "@roundbook/backend/customers/dto/customer.dto";
 import type { IsoDate } from "@roundbook/domain/dates";
 import { matchesSearchTerms, parseSearchTerms } from "@roundbook/domain/search";
-import type { Book } from "../../lib/offline/book/book";
-import { CUSTOMER_ORDERS } from "../../lib/offline/book/ordering";
-import { matchesFilters } from "./customer-filters";
+import type { Book } from "../../lib/offline/book/book.ts";
+import { CUSTOMER_ORDERS } from "../../lib/offline/book/ordering.ts";
+import { matchesFilters } from "./customer-filters.ts";
 
 /** The book's customers that the server lists for this query, in the server's order. */
 export function searchBook(

@@ -4,7 +4,7 @@ import type { ManifestDto } from "@roundbook/backend/sync/dto/manifest.dto";
 import type { VisitDto } from "@roundbook/backend/visits/dto/visit.dto";
 import type { WorkLogDto } from "@roundbook/backend/work-logs/dto/work-log.dto";
 import { type BookList, getBucketIndex } from "@roundbook/domain/book";
-import type { BookCustomer, Bucket, Lists } from "./bucket";
+import type { BookCustomer, Bucket, Lists } from "./bucket.ts";
 import {
   type Comparator,
   CUSTOMER_ORDERS,
@@ -14,8 +14,8 @@ import {
   orderByName,
   orderDescending,
   VISIT_ORDER,
-} from "./ordering";
-import { computeOnce, runInSlices } from "./scheduling";
+} from "./ordering.ts";
+import { computeOnce, runInSlices } from "./scheduling.ts";
 
 export type BookCoverage = Pick<ManifestDto, "eventsFrom" | "eventsTo" | "truncatedLists">;
 

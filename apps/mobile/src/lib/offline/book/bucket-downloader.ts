@@ -1,9 +1,9 @@
 import type { BucketDto } from "@roundbook/backend/sync/dto/bucket.dto";
 import type { ManifestDto } from "@roundbook/backend/sync/dto/manifest.dto";
 import { BOOK_LIMITS, combineDigests } from "@roundbook/domain/book";
-import { Book } from "./book";
-import { Bucket } from "./bucket";
-import { runInSlices } from "./scheduling";
+import { Book } from "./book.ts";
+import { Bucket } from "./bucket.ts";
+import { runInSlices } from "./scheduling.ts";
 
 export type BookApi = {
   getManifest: (digest: number) => Promise<ManifestDto>;

@@ -2,7 +2,7 @@ import type { CustomerDto } from "@roundbook/backend/customers/dto/customer.dto"
 import type { BucketDto } from "@roundbook/backend/sync/dto/bucket.dto";
 import { buildSearchText } from "@roundbook/domain/search";
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate/browser";
-import { computeOnce } from "./scheduling";
+import { computeOnce } from "./scheduling.ts";
 
 export type BookCustomer = CustomerDto & { searchText: string };
 
