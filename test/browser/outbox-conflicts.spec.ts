@@ -98,3 +98,20 @@ test("a merged text that is too long can be shortened", async (t) => {
   const { summary, nextStepAt } = await waitForSentVisit(scenario);
   assert.deepEqual([summary, nextStepAt], ["Shortened", getRelativeDate(7)]);
 });
+
+test("an event edit that conflicts keeps my title and their location", async (t) => {
+  const { owner, event } = await createLoggingScenario(server);
+  const page = await openPage(t, owner, `/events/${event.id}`);
+  await pressButton(page, "More actions");
+  await pressButton(page, "Edit event");
+  await fillFields(page, { Title: "My title" });
+  await goOffline(page);
+  await pressButton(page, "Save");
+  await updateEvent(owner, event, { title: "Their title", location: "Kiln Road" });
+  await openRefusals(page);
+  await waitForText(findCard(page, "Theirs"), "Title: Their title");
+  await pressButton(page, "Keep mine");
+  await waitForText(page, "Everything is sent");
+  const { title, location } = await owner.get(`/events/${event.id}`);
+  assert.deepEqual([title, location], ["My title", "Kiln Road"]);
+});

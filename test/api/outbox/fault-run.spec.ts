@@ -72,6 +72,7 @@ test(`a fault run of ${WRITE_COUNT} writes with seed ${SEED}`, async (t) => {
   const counts = {
     stored: sentOperations.length,
     refused: refusedIds.length,
+    conflicts: unsentItems.filter(({ error }) => error?.code === "conflict").length,
     blocked: unsentItems.length - refusedIds.length,
   };
   t.diagnostic(JSON.stringify({ ...counts, requests: device.faultCounts }));

@@ -98,6 +98,17 @@ test("a full device still sends its whole queue", async (t) => {
   assert.deepEqual(listStatuses(), ["sent", "sent"]);
 });
 
+test("an answer that did not fit is stored before the next answer", async (t) => {
+  const { outbox, storage } = await openOutbox(t);
+  await outbox.enqueueWrite(buildCreation("log"));
+  storage.isFull = true;
+  await outbox.flushItems();
+  storage.isFull = false;
+  await outbox.enqueueWrite(buildEdit("log"));
+  await outbox.flushItems();
+  assert.deepEqual((await openOutbox(t, { storage })).listStatuses(), ["sent", "sent"]);
+});
+
 for (const json of ['{"text":"Met the buy', "null", "[]"]) {
   test(`the corrupt entry ${json} is shown verbatim and blocks nothing`, async (t) => {
     const storage = new MemoryStorage();

@@ -42,7 +42,6 @@ export async function startFaultyDevice(test, server, user, random) {
   const storage = new MemoryStorage();
   const faults = generateFaults(random);
   const acceptedRequests = [];
-  let token = user.token;
   let isRunning = false;
 
   const createToken = async () => {
@@ -52,6 +51,9 @@ export async function startFaultyDevice(test, server, user, random) {
       .runAsUser(identity, (caller) => server.app.get(AuthService).createSession(caller));
     return session.token;
   };
+
+  // The device has a token of its own, so that revoking it leaves `user` signed in.
+  let token = await createToken();
 
   const stopApp = () => {
     device.outbox.stop();

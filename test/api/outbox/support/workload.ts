@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { buildEventSpan, createEvent } from "../../../../apps/backend/testing/event-fixtures.ts";
 import { getHoursAgo, getRelativeDate } from "../../../../apps/backend/testing/logging-scenario.ts";
 import { buildCreateContactWrite } from "../../../../apps/mobile/src/features/contacts/contact-writes.ts";
@@ -48,6 +49,7 @@ export async function createWorkload({ owner, colleague }, device, random) {
     if (idsByResource[resource].length === 0) return undefined;
     const id = random.pickItem(idsByResource[resource].slice(-RECENT_RECORD_COUNT));
     const { status, body } = await owner.send("GET", `/${PATHS[resource]}/${id}`);
+    assert.ok([200, 404].includes(status), `Reading ${resource} ${id} answered ${status}`);
     const options = {
       resource,
       fetchedAt: Date.now(),
@@ -130,7 +132,7 @@ export async function createWorkload({ owner, colleague }, device, random) {
       .getValue()
       .some((item) => item.recordId === log.id && isUnsent(item));
     // An edit from another device makes this one conflict.
-    const expectsRefusal = isStored && random.generateBoolean(0.1);
+    const expectsRefusal = isStored && random.generateBoolean(0.15);
     if (expectsRefusal)
       await owner.patch(`/work-logs/${log.id}`, { outcome: marker, updatedAt: log.updatedAt });
     const changedValues = { summary: `${log.summary} ${marker}` };

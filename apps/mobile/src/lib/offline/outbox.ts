@@ -40,6 +40,7 @@ export class Outbox {
   private retryTimer?: ReturnType<typeof setTimeout>;
   private otherTabTimer?: ReturnType<typeof setTimeout>;
   private sentCount = 0;
+  private readonly unsavedItems = new Set<OutboxItem>();
   private isStopped = false;
 
   constructor(private readonly dependencies: OutboxDependencies) {
@@ -153,10 +154,20 @@ export class Outbox {
     const answeredItem = await this.requestAnswer(item);
     // After sign-out the item stays waiting, and the next sign-in gets the same answer replayed.
     if (!(await this.confirmWaiting(item))) return;
+    this.items.setEntryInMemory(answeredItem);
+    this.unsavedItems.add(answeredItem);
     // A full device must not stop sending. A restart replays the items whose answer was not stored.
-    await this.items.saveEntry(answeredItem).catch(() => this.items.setEntryInMemory(answeredItem));
+    await this.saveAnswers().catch(() => undefined);
     this.retryCount = 0;
     if (answeredItem.status === "sent") this.sentCount += 1;
+  }
+
+  /** Saves in order: after a restart, an older write must not wait, and show, over a newer one. */
+  private async saveAnswers(): Promise<void> {
+    for (const item of this.unsavedItems) {
+      if (this.items.findEntry(item.id) === item) await this.dependencies.storage.saveValue(item.id, item);
+      this.unsavedItems.delete(item);
+    }
   }
 
   private async requestAnswer(item: OutboxItem): Promise<OutboxItem> {
