@@ -15,6 +15,7 @@ import {
   waitForNoText,
   waitForText,
 } from "./support/actions.ts";
+import { waitForSync } from "./support/book.ts";
 import { startBrowserSuite } from "./support/browser-suite.ts";
 import {
   addCustomerWithEvent,
@@ -96,4 +97,12 @@ test("a write that gets server errors is reported while online, and retries by i
   await page.unroute("**/visits");
   await waitForText(page, "Everything is sent");
   assert.equal((await listVisits()).length, 1);
+});
+
+test("the Offline banner gives the time of the last sync", async (t) => {
+  const { owner } = await server.createCompany();
+  const page = await openPage(t, owner, "/more");
+  await waitForSync(page);
+  await goOffline(page);
+  await waitForText(page, /^Last sync: \w+, \d\d:\d\d$/);
 });

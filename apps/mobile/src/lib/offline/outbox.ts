@@ -165,7 +165,8 @@ export class Outbox {
   /** Saves in order: after a restart, an older write must not wait, and show, over a newer one. */
   private async saveAnswers(): Promise<void> {
     for (const item of this.unsavedItems) {
-      if (this.items.findEntry(item.id) === item) await this.dependencies.storage.saveValue(item.id, item);
+      if (this.items.findEntry(item.id) === item)
+        await this.dependencies.storage.saveValue(item.id, item);
       this.unsavedItems.delete(item);
     }
   }
