@@ -18,7 +18,7 @@ import { CalendarAddressDto, NewCalendarAddressDto } from "./dto/calendar-addres
 const ApiCalendarResponse = (): MethodDecorator =>
   ApiOkResponse({ content: { "text/calendar": { schema: { type: "string" } } } });
 
-function toCalendarFile(text: string): StreamableFile {
+function createCalendarFile(text: string): StreamableFile {
   return new StreamableFile(Buffer.from(text), { type: "text/calendar; charset=utf-8" });
 }
 
@@ -49,7 +49,7 @@ export class CalendarController {
   @Header("Cache-Control", "no-store")
   @ApiCalendarResponse()
   async getFeed(@Param("secret") secret: string): Promise<StreamableFile> {
-    return toCalendarFile(await this.calendar.getFeed(secret));
+    return createCalendarFile(await this.calendar.getFeed(secret));
   }
 
   @Get("events/:id/calendar-file")
@@ -58,6 +58,6 @@ export class CalendarController {
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
   ): Promise<StreamableFile> {
-    return toCalendarFile(await this.calendar.getEventFile(caller, id));
+    return createCalendarFile(await this.calendar.getEventFile(caller, id));
   }
 }

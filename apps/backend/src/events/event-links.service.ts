@@ -45,7 +45,7 @@ export class EventLinksService {
 
   /**
    * Applies `requested` to `stored` and locks the resulting customer. Only a newly chosen record
-   * must be visible, so an organizer who has lost sight of the customer can still edit the event.
+   * must be visible, so the organizer can still edit an event whose customer is now hidden.
    */
   async resolveLinks(
     caller: Caller,

@@ -33,7 +33,7 @@ function assertValidSpan(span: TimeSpan): void {
   if (message) throw new InvalidFieldsError({ endAt: message });
 }
 
-function toInviteeIds(organizer: Caller, userIds: readonly string[]): string[] {
+function normalizeInviteeIds(organizer: Caller, userIds: readonly string[]): string[] {
   return [...new Set(userIds)].filter((userId) => userId !== organizer.userId);
 }
 
@@ -65,7 +65,7 @@ export class EventsService {
       return requireFound(await this.findRepeatedEvent(caller, id));
     }
     await this.attendees.insertOrganizer(caller, id);
-    const inviteeIds = toInviteeIds(caller, body.inviteeIds ?? []);
+    const inviteeIds = normalizeInviteeIds(caller, body.inviteeIds ?? []);
     if (inviteeIds.length > 0) {
       await this.inviteUsers(caller, id, inviteeIds, links.canShareCustomer);
       await this.attendees.refreshSharedCustomer(caller, id);
@@ -91,8 +91,12 @@ export class EventsService {
     const attendees = await this.attendees.listAttendees(caller, id);
     const attendeeIds = attendees.map(({ userId }) => userId);
     const edit = diffEvent(
-      { ...stored, inviteeIds: toInviteeIds(caller, attendeeIds) },
-      { ...body, ...links, inviteeIds: body.inviteeIds && toInviteeIds(caller, body.inviteeIds) },
+      { ...stored, inviteeIds: normalizeInviteeIds(caller, attendeeIds) },
+      {
+        ...body,
+        ...links,
+        inviteeIds: body.inviteeIds && normalizeInviteeIds(caller, body.inviteeIds),
+      },
     );
     if (isEmptyEdit(edit)) return this.schedule.getEvent(caller, id);
     assertValidSpan({ ...stored, ...edit.changes });

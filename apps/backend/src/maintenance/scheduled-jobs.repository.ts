@@ -1,17 +1,12 @@
 import { Injectable } from "@nestjs/common";
 import type { Tenant } from "../access/caller.ts";
-import { preparedSql, sql } from "../database/sql.ts";
-import type { Transaction } from "../database/transaction.ts";
+import { preparedSql } from "../database/sql.ts";
 
 // Runs that start this close together are one scheduled run, seen by different servers.
 const MAX_CLOCK_SKEW_SECONDS = 30;
 
 @Injectable()
 export class ScheduledJobsRepository {
-  listCompanyIds(db: Transaction): Promise<string[]> {
-    return db.queryColumn(sql`SELECT list_company_ids()`);
-  }
-
   /** Returns false when another server has this run, or the subscription is not active. */
   async claimRun(tenant: Tenant, jobName: string, startedAt: Date): Promise<boolean> {
     const rowCount = await tenant.db.execute(preparedSql`

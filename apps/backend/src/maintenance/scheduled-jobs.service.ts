@@ -1,6 +1,7 @@
 import { Injectable, Logger } from "@nestjs/common";
 import type { Tenant } from "../access/caller.ts";
 import { Clock } from "../common/clock.ts";
+import { CompaniesService } from "../companies/companies.service.ts";
 import { DatabaseService } from "../database/database.service.ts";
 import { ScheduledJobsRepository } from "./scheduled-jobs.repository.ts";
 
@@ -10,6 +11,7 @@ export class ScheduledJobsService {
 
   constructor(
     private readonly repository: ScheduledJobsRepository,
+    private readonly companies: CompaniesService,
     private readonly database: DatabaseService,
     private readonly clock: Clock,
   ) {}
@@ -24,10 +26,7 @@ export class ScheduledJobsService {
     work: (tenant: Tenant) => Promise<unknown>,
   ): Promise<void> {
     const startedAt = this.clock.getTime();
-    const companyIds = await this.database.runWithoutTenant((db) =>
-      this.repository.listCompanyIds(db),
-    );
-    for (const companyId of companyIds) {
+    for (const companyId of await this.companies.listCompanyIds()) {
       await this.database
         .runAsTenant(companyId, async (tenant) => {
           if (await this.repository.claimRun(tenant, jobName, startedAt)) await work(tenant);

@@ -68,7 +68,7 @@ export class ThrottleService {
     await this.recordOutcome(scope, key, isValid);
   }
 
-  /** Runs `verify` under a limit per user. A stranger cannot reach these checks to exhaust it. */
+  /** Runs `verify` under a limit per user. Reaching it takes a token or the password. */
   async verifyUserSecret(
     caller: Caller,
     secret: Exclude<Secret, "password">,
