@@ -118,7 +118,10 @@ CREATE FUNCTION get_team_ids(root_id uuid) RETURNS uuid[] LANGUAGE plpgsql STABL
 BEGIN
   RETURN ARRAY(
     WITH RECURSIVE team(id) AS (
-      SELECT root_id UNION SELECT u.id FROM app_user u JOIN team ON u.manager_id = team.id
+      SELECT root_id
+      UNION
+      -- OFFSET 0 keeps this an index lookup per member. A join reads every user once per level.
+      SELECT u.id FROM team, LATERAL (SELECT id FROM app_user WHERE manager_id = team.id OFFSET 0) u
     ) SELECT id FROM team);
 END $$;
 

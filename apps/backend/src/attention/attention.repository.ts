@@ -4,7 +4,7 @@ import type { Caller } from "../access/caller.ts";
 import { buildCustomerVisibility, buildEventVisibility } from "../access/visibility.ts";
 import type { PageRequest } from "../common/paging.ts";
 import { buildVisitDueDate, buildVisitOverdueCondition } from "../customers/customer-sql.ts";
-import { joinConditions, type Sql, sql } from "../database/sql.ts";
+import { genericSql, joinConditions, type Sql, sql } from "../database/sql.ts";
 import {
   buildIdleDays,
   buildOpenValue,
@@ -56,7 +56,7 @@ function buildScheduledCondition(caller: Caller): Sql {
 export class AttentionRepository {
   listItems(caller: Caller, { after, fetchCount }: PageRequest): Promise<AttentionItemDto[]> {
     // OFFSET 0 sorts first, so that events are looked up only until the page is full.
-    return caller.db.queryRows(sql`
+    return caller.db.queryRows(genericSql`
       WITH open_opportunity AS (${selectOpenOpportunities(caller)}),
       item AS (
         SELECT * FROM (

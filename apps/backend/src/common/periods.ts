@@ -6,9 +6,21 @@ import { InvalidFieldsError } from "./api-error.ts";
 /** A half-open interval. Under row-level security, only timestamptz bounds reach a timestamptz index. */
 export type InstantRange = { start: Date; end: Date };
 
+const MAX_MEMOIZED_DAY_COUNT = 10_000;
+
+// A TZDate takes several Intl calls to construct, and a Dashboard needs dozens of the same few days.
+const startTimesByDay = new Map<string, number>();
+
 export function getDayStart(date: IsoDate, timeZone: string): Date {
-  const [year = 0, month = 0, day = 0] = date.split("-").map(Number);
-  return new Date(new TZDate(year, month - 1, day, timeZone).getTime());
+  const key = `${date} ${timeZone}`;
+  let startTime = startTimesByDay.get(key);
+  if (startTime === undefined) {
+    const [year = 0, month = 0, day = 0] = date.split("-").map(Number);
+    startTime = new TZDate(year, month - 1, day, timeZone).getTime();
+    if (startTimesByDay.size >= MAX_MEMOIZED_DAY_COUNT) startTimesByDay.clear();
+    startTimesByDay.set(key, startTime);
+  }
+  return new Date(startTime);
 }
 
 export function getInstantRange({ from, to }: DateRange, timeZone: string): InstantRange {

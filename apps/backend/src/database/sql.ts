@@ -1,9 +1,11 @@
+export type PlanMode = "unprepared" | "prepared" | "generic";
+
 /** SQL text with its bind values. An interpolated Sql is inlined; any other value is bound. */
 export class Sql {
   constructor(
     private readonly strings: readonly string[],
     private readonly parts: readonly unknown[],
-    readonly isPrepared = false,
+    readonly planMode: PlanMode = "unprepared",
   ) {}
 
   /** Returns the text with numbered placeholders, and appends their values to `values`. */
@@ -26,7 +28,15 @@ export function sql(strings: TemplateStringsArray, ...parts: unknown[]): Sql {
  * best plan depends on its values must use `sql`: PostgreSQL may switch to a generic plan.
  */
 export function preparedSql(strings: TemplateStringsArray, ...parts: unknown[]): Sql {
-  return new Sql(strings, parts, true);
+  return new Sql(strings, parts, "prepared");
+}
+
+/**
+ * A prepared read that always uses its generic plan. For a query that takes as long to plan as to
+ * run, and whose shape leaves the planner one good plan for all values.
+ */
+export function genericSql(strings: TemplateStringsArray, ...parts: unknown[]): Sql {
+  return new Sql(strings, parts, "generic");
 }
 
 export const EMPTY_SQL = sql``;

@@ -9,6 +9,7 @@ import {
 import type { PageRequest } from "../common/paging.ts";
 import {
   formatJsonTimestamp,
+  genericSql,
   joinConditions,
   preparedSql,
   type Sql,
@@ -36,7 +37,8 @@ export function buildEventSelect(caller: Caller, source: Sql): Sql {
       o.id AS opportunity_id, o.title AS opportunity_title,
       (SELECT display_name FROM app_user WHERE id = e.organizer_id) AS organizer_name,
       (SELECT id FROM work_log
-        WHERE event_id = e.id AND author_id = ${caller.userId} AND deleted_at IS NULL) AS work_log_id,
+        WHERE event_id = e.id AND (author_id = ${caller.userId}) IS TRUE
+          AND deleted_at IS NULL) AS work_log_id,
       (SELECT json_agg(json_build_object(
           'userId', a.user_id, 'displayName', u.display_name, 'status', a.status,
           'respondedAt', ${formatJsonTimestamp("a.responded_at")}
@@ -76,7 +78,9 @@ export class ScheduleRepository {
       SELECT e.* FROM attendee a, LATERAL (SELECT * FROM event WHERE id = a.event_id LIMIT 1) e
       WHERE ${conditions} AND e.cancelled_at IS NULL
       ORDER BY a.event_start_at, a.event_id LIMIT ${fetchCount})`;
-    return caller.db.queryRows(sql`${buildEventSelect(caller, source)} ORDER BY e.start_at, e.id`);
+    return caller.db.queryRows(
+      genericSql`${buildEventSelect(caller, source)} ORDER BY e.start_at, e.id`,
+    );
   }
 
   listComingCustomerEvents(

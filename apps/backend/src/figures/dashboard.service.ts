@@ -34,8 +34,10 @@ export class DashboardService {
       wonTarget: { figure: "wonTarget" },
       visitTarget: { figure: "visitTarget" },
     });
-    const stages = await this.repository.listOpenStages(caller);
-    const people = await this.repository.listPeople(caller, filter);
+    const [stages, people] = await Promise.all([
+      this.repository.listOpenStages(caller),
+      this.repository.listPeople(caller, filter),
+    ]);
 
     return {
       ...filter.range,

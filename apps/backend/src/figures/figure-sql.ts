@@ -31,7 +31,7 @@ function selectOpenValue(rows: Sql): Sql {
 function selectWeightedValue(rows: Sql): Sql {
   return sql`
     SELECT id, dated_at, owner_id, stage_id, row_count,
-      value * (SELECT percent FROM stage WHERE id = fact.stage_id) * 0.01 AS value
+      value * ((SELECT jsonb_object_agg(id, percent * 0.01) FROM stage) -> fact.stage_id::text)::numeric AS value
     FROM (${selectOpenValue(rows)}) fact`;
 }
 

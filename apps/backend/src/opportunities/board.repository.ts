@@ -1,7 +1,7 @@
 import { Injectable } from "@nestjs/common";
 import type { Caller } from "../access/caller.ts";
 import type { PageRequest } from "../common/paging.ts";
-import { joinConditions, type Sql, sql } from "../database/sql.ts";
+import { genericSql, joinConditions, type Sql, sql } from "../database/sql.ts";
 import type { StageDto } from "../stages/dto/stage.dto.ts";
 import {
   buildClosedCardCondition,
@@ -44,7 +44,7 @@ function buildClosedPageIds(
 }
 
 function buildCardsQuery(caller: Caller, stageCondition: Sql, pageIds: Sql): Sql {
-  return sql`
+  return genericSql`
     SELECT ${buildCardColumns(caller)}
     FROM stage s CROSS JOIN unnest(${pageIds}) WITH ORDINALITY page(id, position)
       JOIN opportunity o ON o.id = page.id JOIN customer c ON c.id = o.customer_id
@@ -70,7 +70,7 @@ function buildOpenSums(caller: Caller, filters: BoardFiltersDto): Sql {
 @Injectable()
 export class BoardRepository {
   listColumnTotals(caller: Caller, filters: BoardFiltersDto): Promise<ColumnTotal[]> {
-    return caller.db.queryRows(sql`
+    return caller.db.queryRows(genericSql`
       SELECT s.id AS stage_id, s.name, s.percent, s.kind,
         coalesce(sum(part.count), 0)::bigint AS count, round(coalesce(sum(part.value), 0), 2) AS total
       FROM stage s LEFT JOIN LATERAL (

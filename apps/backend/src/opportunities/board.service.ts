@@ -28,8 +28,10 @@ export class BoardService {
 
   async getBoard(caller: Caller, query: BoardQueryDto): Promise<BoardDto> {
     const page = parsePageRequest({ limit: query.limit ?? FIRST_PAGE_SIZE }, []);
-    const totals = await this.repository.listColumnTotals(caller, query);
-    const cards = await this.repository.listFirstCards(caller, query, page);
+    const [cards, totals] = await Promise.all([
+      this.repository.listFirstCards(caller, query, page),
+      this.repository.listColumnTotals(caller, query),
+    ]);
     const columns = totals.map((total) => {
       const columnCards = cards.filter(({ stageId }) => stageId === total.stageId);
       return { ...total, ...buildPage(columnCards, page, getSortKey) };

@@ -6,7 +6,9 @@ import { type Sql, sql } from "../database/sql.ts";
 
 /** At today's rate. The company's own currency has no currency_rate row. */
 export function buildOpenValue(): Sql {
-  return sql`(o.amount * coalesce((SELECT rate FROM currency_rate WHERE currency = o.currency), 1))`;
+  // The sub-select is uncorrelated, so it runs once per statement.
+  return sql`(o.amount * coalesce(
+    ((SELECT jsonb_object_agg(currency, rate) FROM currency_rate) -> o.currency)::numeric, 1))`;
 }
 
 /** At the closing day's rate. */
