@@ -43,12 +43,22 @@ CREATE TABLE customer (
   FOREIGN KEY (company_id, created_by) REFERENCES app_user,
   FOREIGN KEY (company_id, merged_into_id) REFERENCES customer
 );
-CREATE INDEX ON customer (company_id, name, id) INCLUDE (owner_id) WHERE deleted_at IS NULL;
-CREATE INDEX ON customer (company_id, owner_id, name, id) WHERE deleted_at IS NULL;
-CREATE INDEX ON customer (company_id, name, id) WHERE deleted_at IS NULL AND owner_id IS NULL;
-CREATE INDEX ON customer (company_id, visit_key, id) INCLUDE (owner_id) WHERE deleted_at IS NULL;
-CREATE INDEX ON customer (company_id, owner_id, visit_key, id) WHERE deleted_at IS NULL;
-CREATE INDEX ON customer (company_id, visit_key, id) WHERE deleted_at IS NULL AND owner_id IS NULL;
+-- Each sort order has an index for the company, for one owner and for the pool. They include what
+-- the visibility, group and visit-interval conditions read, so a skipped row costs no table page.
+CREATE INDEX ON customer (company_id, name, id)
+  INCLUDE (owner_id, group_id, last_visit_at, created_at) WHERE deleted_at IS NULL;
+CREATE INDEX ON customer (company_id, owner_id, name, id)
+  INCLUDE (group_id, last_visit_at, created_at) WHERE deleted_at IS NULL;
+CREATE INDEX ON customer (company_id, name, id)
+  INCLUDE (group_id, last_visit_at, created_at) WHERE deleted_at IS NULL AND owner_id IS NULL;
+CREATE INDEX ON customer (company_id, visit_key, id)
+  INCLUDE (owner_id, group_id, last_visit_at, created_at) WHERE deleted_at IS NULL;
+CREATE INDEX ON customer (company_id, owner_id, visit_key, id)
+  INCLUDE (group_id, last_visit_at, created_at) WHERE deleted_at IS NULL;
+CREATE INDEX ON customer (company_id, visit_key, id)
+  INCLUDE (group_id, last_visit_at, created_at) WHERE deleted_at IS NULL AND owner_id IS NULL;
+CREATE INDEX ON customer (company_id, group_id, name, id)
+  WHERE deleted_at IS NULL AND group_id IS NOT NULL AND owner_id IS NULL;
 CREATE INDEX ON customer (company_id, group_id, name, id) INCLUDE (owner_id)
   WHERE deleted_at IS NULL AND group_id IS NOT NULL;
 CREATE INDEX ON customer (company_id, merged_into_id) WHERE merged_into_id IS NOT NULL;

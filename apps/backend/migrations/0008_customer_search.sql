@@ -2,18 +2,15 @@
 
 CREATE EXTENSION IF NOT EXISTS btree_gin;
 
--- Every substring of 1, 2 and 3 characters. pg_trgm cannot index the first two, which are whole
--- words in Chinese and Japanese.
-CREATE FUNCTION extract_ngrams(source text) RETURNS text[] LANGUAGE sql IMMUTABLE STRICT COST 10000
-RETURN (
-  SELECT array_agg(a) || array_agg(a || b) FILTER (WHERE b <> ' ')
-    || array_agg(a || b || c) FILTER (WHERE b <> ' ' AND c <> ' ')
-  FROM (
-    SELECT unnest(letters) AS a, unnest(letters[2:]) AS b, unnest(letters[3:]) AS c
-    FROM string_to_array(source, NULL) letters
-  ) windows
-  WHERE a <> ' ' -- a search term never holds a space
-);
+-- Each word's substrings of 1, 2 and 3 characters. pg_trgm cannot index the first two, which are whole
+-- words in Chinese and Japanese. A function in plain SQL would be planned again by every insert.
+CREATE FUNCTION extract_ngrams(source text) RETURNS text[]
+LANGUAGE plpgsql IMMUTABLE STRICT COST 10000 AS $$
+BEGIN
+  RETURN ARRAY(
+    SELECT substr(word, generate_series(1, length(word) - size + 1), size)
+    FROM string_to_table(source, ' ') word, generate_series(1, 3) size);
+END $$;
 
 -- Triggers derive the next two tables from the customers that are not deleted. On the customer table
 -- itself, the GIN index would be rewritten by every claim and every visit.

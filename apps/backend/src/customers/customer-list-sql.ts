@@ -17,8 +17,7 @@ export type CustomerListRequest = {
   page: PageRequest;
 };
 
-/** Each scope costs planning time, so a larger team shares one scan of the company's sort index. */
-const MAX_OWNER_SCOPE_COUNT = 4;
+const OWNER_SCOPE_COUNT = 4;
 
 const SORT_KEYS = {
   name: { column: "name", direction: "ASC", comparison: ">" },
@@ -45,10 +44,18 @@ export function buildIdScope(caller: Caller, idsQuery: Sql): Sql {
   return sql`c.id = ANY(ARRAY(${idsQuery})) AND ${buildCustomerVisibility(caller, "c")} IS TRUE`;
 }
 
-/** Disjoint scopes that hold every visible customer that `filters` can match, and no hidden one. */
-export function buildVisibleScopes(caller: Caller, filters: CustomerFiltersDto): Sql[] {
+/**
+ * Disjoint scopes that hold every visible customer that `filters` can match, and no hidden one. A
+ * team larger than `maxOwnerScopeCount` shares one scan of the company's sort index.
+ */
+export function buildVisibleScopes(
+  caller: Caller,
+  filters: CustomerFiltersDto,
+  maxOwnerScopeCount = OWNER_SCOPE_COUNT,
+): Sql[] {
+  const { teamIds } = caller;
   const poolScope = sql`c.owner_id IS NULL`;
-  const buildOwnerScope = (ownerId: string): Sql => sql`c.owner_id = ${ownerId}`;
+  const buildOwnerScope = (ownerId?: string): Sql => sql`c.owner_id = ${ownerId}`;
   const guestScope = sql`c.id = ANY(ARRAY(${buildSharedCustomerIdsQuery(caller)}))
     AND (${buildTeamCondition(caller, "c.owner_id")}) IS FALSE`;
 
@@ -57,8 +64,11 @@ export function buildVisibleScopes(caller: Caller, filters: CustomerFiltersDto):
   if (filters.ownerId) {
     return [isInTeam(caller, filters.ownerId) ? buildOwnerScope(filters.ownerId) : guestScope];
   }
-  if (caller.teamIds && caller.teamIds.length <= MAX_OWNER_SCOPE_COUNT) {
-    return [...caller.teamIds.map(buildOwnerScope), poolScope, guestScope];
+  if (teamIds && teamIds.length <= maxOwnerScopeCount) {
+    // Spare scopes compare with NULL and match nothing, so teams of all sizes share one statement.
+    const length = teamIds.length === 1 ? 1 : maxOwnerScopeCount;
+    const ownerScopes = Array.from({ length }, (_scope, index) => buildOwnerScope(teamIds[index]));
+    return [...ownerScopes, poolScope, guestScope];
   }
   return [sql`${buildCustomerVisibility(caller, "c")} IS TRUE`];
 }

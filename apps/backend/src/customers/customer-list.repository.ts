@@ -3,7 +3,7 @@ import { parseSearchTerms } from "@roundbook/domain/search";
 import type { Caller } from "../access/caller.ts";
 import { buildCustomerVisibility } from "../access/visibility.ts";
 import type { PageRequest } from "../common/paging.ts";
-import { joinSql, type Sql, sql } from "../database/sql.ts";
+import { genericSql, joinSql, type Sql, sql } from "../database/sql.ts";
 import {
   buildCursorCondition,
   buildIdScope,
@@ -21,8 +21,11 @@ import type { CustomerDto } from "./dto/customer.dto.ts";
 import type { TagDto } from "./dto/tag.dto.ts";
 
 // Each match extends the probe, so it continues only while matches are common.
-export const INITIAL_PROBE_ROW_COUNT = 400;
+export const INITIAL_PROBE_ROW_COUNT = 120;
 const PROBE_ROWS_PER_MATCH = 40;
+// The probe reads the table row of each customer that it passes. A scope for each team member spares
+// it the customers of other teams.
+const PROBE_OWNER_SCOPE_COUNT = 16;
 
 /** Sorts the search index's matches first (OFFSET 0), and reads customers until the page is full. */
 function buildSortedSearch(
@@ -54,6 +57,11 @@ function buildIndexedScan(caller: Caller, request: CustomerListRequest): Sql | u
   ]);
 }
 
+/** No index sorts a group by last visit, so the best plan for that depends on the group's size. */
+function chooseSqlTag({ filters, sort }: CustomerListRequest): typeof sql {
+  return filters.groupId && sort === "lastVisit" ? sql : genericSql;
+}
+
 /** LIMIT keeps this a primary-key lookup for each row of `page`. */
 function buildDetailJoin(caller: Caller): Sql {
   return sql`CROSS JOIN LATERAL (
@@ -67,14 +75,14 @@ export class CustomerListRepository {
    * probes the next rows in sort order, which fills the page whenever matches are common.
    */
   async listCustomers(caller: Caller, request: CustomerListRequest): Promise<CustomerDto[]> {
-    const scopes = buildVisibleScopes(caller, request.filters);
     const indexedScan = buildIndexedScan(caller, request);
-    if (!indexedScan)
-      return this.fetchPage(caller, request, buildOrderedScan(caller, request, scopes));
-    return (
-      (await this.probeScopes(caller, request, scopes)) ??
-      this.fetchPage(caller, request, indexedScan)
-    );
+    if (indexedScan) {
+      return (
+        (await this.probeScopes(caller, request)) ?? this.fetchPage(caller, request, indexedScan)
+      );
+    }
+    const scopes = buildVisibleScopes(caller, request.filters);
+    return this.fetchPage(caller, request, buildOrderedScan(caller, request, scopes));
   }
 
   /** The tags of visible customers. The recursion skips from each distinct tag to the next. */
@@ -98,7 +106,7 @@ export class CustomerListRepository {
     request: CustomerListRequest,
     scan: Sql,
   ): Promise<CustomerDto[]> {
-    return caller.db.queryRows(sql`
+    return caller.db.queryRows(chooseSqlTag(request)`
       SELECT detail.* FROM (${scan}) page ${buildDetailJoin(caller)}
       ORDER BY ${buildSortOrder(request.sort, "page")}`);
   }
@@ -110,13 +118,15 @@ export class CustomerListRepository {
   private async probeScopes(
     caller: Caller,
     { filters: { q, tag, ...filters }, sort, page }: CustomerListRequest,
-    scopes: Sql[],
   ): Promise<CustomerDto[] | undefined> {
+    const scopes = buildVisibleScopes(caller, filters, PROBE_OWNER_SCOPE_COUNT);
     const maxRowCount = INITIAL_PROBE_ROW_COUNT + PROBE_ROWS_PER_MATCH * page.fetchCount;
     const probeRequest = { filters, sort, page: { ...page, fetchCount: maxRowCount } };
     const match = buildCustomerMatch(caller, { q, tag }, "c");
     const order = buildSortOrder(sort, "c");
-    const rows = await caller.db.queryRows<CustomerDto & { isProbeEnd: boolean }>(sql`
+    const rows = await caller.db.queryRows<CustomerDto & { isProbeEnd: boolean }>(chooseSqlTag(
+      probeRequest,
+    )`
       SELECT detail.*, page.is_probe_end FROM (
         SELECT * FROM (
           SELECT *, row_number() OVER so_far >= ${INITIAL_PROBE_ROW_COUNT}

@@ -56,12 +56,14 @@ export class CustomersService {
 
   async createCustomer(caller: Caller, request: CreateCustomerDto): Promise<CustomerDto> {
     const customer = applyDefaults(caller, request);
-    // Checked first, so that a repeat succeeds after its group or owner has become unavailable.
-    if (request.id && (await this.repository.findCreation(caller, request.id))) {
+    try {
+      await this.requireAllowedOwner(caller, customer.ownerId);
+      if (customer.groupId) await this.groups.requireGroup(caller, customer.groupId);
+    } catch (error) {
+      // A repeat succeeds even after its group or owner has become unavailable.
+      if (!(await this.repository.findCreation(caller, customer.id))) throw error;
       return this.answerRepeatedCreate(caller, customer);
     }
-    await this.requireAllowedOwner(caller, customer.ownerId);
-    if (customer.groupId) await this.groups.requireGroup(caller, customer.groupId);
     const created = await this.repository.insertCustomer(
       caller,
       customer,
