@@ -1,3 +1,4 @@
+import { constants as zlib } from "node:zlib";
 import { NestFactory } from "@nestjs/core";
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import { MAX_BODY_BYTES } from "@roundbook/domain/request-limits";
@@ -14,6 +15,14 @@ import { serveWebApp } from "./web-app.ts";
 
 // Longer than a proxy's usual 60 seconds, so the proxy never reuses a connection that is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+// Every API response is compressed anew, so speed counts for more than size. Below the threshold,
+// compressing costs the server more time than a list page takes to build.
+const API_COMPRESSION = {
+  threshold: "32kb",
+  level: zlib.Z_BEST_SPEED,
+  brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 export type AppOptions = {
   settings: Settings;
@@ -45,11 +54,10 @@ export async function createApp({
       maxAge: 7200,
     });
   }
-  // Below this size, compressing costs the server more time than a list page takes to build.
-  app.use(compression({ threshold: "32kb" }));
+  app.use("/app", compression());
   if (webAppDirectory) serveWebApp(app, webAppDirectory);
 
-  app.use(preventCaching);
+  app.use(compression(API_COMPRESSION), preventCaching);
   app.useBodyParser("json", { limit: MAX_BODY_BYTES });
   serveOpenApiDocument(app);
   return app;

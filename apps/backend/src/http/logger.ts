@@ -3,12 +3,20 @@ import { destination, type Level, type Logger, pino, stdTimeFunctions } from "pi
 
 // While nothing reads standard output, lines past this backlog are dropped.
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+// A write for each line would cost a tenth of a small request.
+const BATCH_BYTES = 8192;
+const FLUSH_INTERVAL_MS = 100;
 
 /** Writes JSON lines to standard output without blocking the event loop. */
 export function createLogger(level: string): Logger {
   return pino(
     { level, timestamp: stdTimeFunctions.isoTime, formatters: { level: (level) => ({ level }) } },
-    destination({ sync: false, maxLength: MAX_BUFFERED_BYTES }),
+    destination({
+      sync: false,
+      maxLength: MAX_BUFFERED_BYTES,
+      minLength: BATCH_BYTES,
+      periodicFlush: FLUSH_INTERVAL_MS,
+    }),
   );
 }
 
