@@ -59,8 +59,8 @@ export class MergeService {
     });
     if (!survivor.ownerId && combined.ownerId)
       await this.assignOwner(caller, survivorId, combined.ownerId);
-    await this.lastVisits.refreshLastVisits(caller, [survivorId]);
-    await this.followUps.completeFulfilled(caller, { customerIds: [survivorId] });
+    this.lastVisits.refreshLastVisits(caller, [survivorId]);
+    this.followUps.completeFulfilled(caller, { customerIds: [survivorId] });
 
     await this.audit.recordEntry(caller, {
       category: "merge",

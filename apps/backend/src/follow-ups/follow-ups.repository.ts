@@ -66,8 +66,8 @@ export class FollowUpsRepository {
    * A follow-up that missed a handover goes to the customer's new owner: it was written before the
    * handover, or on a former owner's device that had not learned of it.
    */
-  async upsertFollowUp(caller: Caller, step: NextStep): Promise<void> {
-    await caller.db.execute(preparedSql`
+  upsertFollowUp(caller: Caller, step: NextStep): void {
+    caller.db.enqueue(preparedSql`
       INSERT INTO follow_up (id, customer_id, due_on, assigned_at, owner_id)
       VALUES (${step.workLogId}, ${step.customerId}, ${step.dueOn}, ${caller.now}, coalesce(
         (SELECT c.owner_id FROM customer c JOIN app_user u ON u.id = c.owner_id AND u.active

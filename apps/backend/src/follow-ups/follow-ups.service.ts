@@ -64,8 +64,8 @@ export class FollowUpsService {
   }
 
   /** Creates a log's follow-up, or gives it a new date and reopens it. */
-  saveNextStep(caller: Caller, step: NextStep): Promise<void> {
-    return this.repository.upsertFollowUp(caller, step);
+  saveNextStep(caller: Caller, step: NextStep): void {
+    this.repository.upsertFollowUp(caller, step);
   }
 
   removeNextStep(caller: Caller, workLogId: string): Promise<void> {
@@ -78,18 +78,18 @@ export class FollowUpsService {
   }
 
   /** Call after changing one follow-up's date. */
-  refreshFollowUp(caller: Caller, id: string): Promise<void> {
-    return this.fulfilment.refreshFollowUp(caller, id);
+  refreshFollowUp(caller: Caller, id: string): void {
+    this.fulfilment.refreshFollowUp(caller, id);
   }
 
   /** Call after adding logs or visits. */
-  completeFulfilled(caller: Caller, scope: ActivityScope): Promise<void> {
-    return this.fulfilment.refreshOpen(caller, scope);
+  completeFulfilled(caller: Caller, scope: ActivityScope): void {
+    this.fulfilment.refreshOpen(caller, scope);
   }
 
   /** Call after moving or deleting logs or visits, which can also reopen follow-ups. */
-  refreshFulfilment(caller: Caller, scope: ActivityScope): Promise<void> {
-    return this.fulfilment.refreshAll(caller, scope);
+  refreshFulfilment(caller: Caller, scope: ActivityScope): void {
+    this.fulfilment.refreshAll(caller, scope);
   }
 
   private async changeFollowUp(
@@ -99,7 +99,7 @@ export class FollowUpsService {
   ): Promise<FollowUpDto> {
     const isUpdated = await this.repository.updateTeamFollowUp(caller, id, changes);
     if (!isUpdated) throw new ApiError("not_found");
-    await this.refreshFollowUp(caller, id);
+    this.refreshFollowUp(caller, id);
     return this.repository.getFollowUp(caller, id);
   }
 }

@@ -30,21 +30,21 @@ function buildScopeCondition({ customerIds, eventId }: ActivityScope): Sql {
 /** Derives done_at of the follow-ups that nobody ticked. */
 @Injectable()
 export class FulfilmentRepository {
-  refreshFollowUp(caller: Caller, id: string): Promise<void> {
-    return this.refreshMatching(caller, sql`f.id = ${id}`);
+  refreshFollowUp(caller: Caller, id: string): void {
+    this.refreshMatching(caller, sql`f.id = ${id}`);
   }
 
-  refreshOpen(caller: Caller, scope: ActivityScope): Promise<void> {
-    return this.refreshMatching(caller, sql`${buildScopeCondition(scope)} AND f.done_at IS NULL`);
+  refreshOpen(caller: Caller, scope: ActivityScope): void {
+    this.refreshMatching(caller, sql`${buildScopeCondition(scope)} AND f.done_at IS NULL`);
   }
 
-  refreshAll(caller: Caller, scope: ActivityScope): Promise<void> {
-    return this.refreshMatching(caller, buildScopeCondition(scope));
+  refreshAll(caller: Caller, scope: ActivityScope): void {
+    this.refreshMatching(caller, buildScopeCondition(scope));
   }
 
-  private async refreshMatching(caller: Caller, condition: Sql): Promise<void> {
+  private refreshMatching(caller: Caller, condition: Sql): void {
     const fulfilmentTime = buildFulfilmentTime(caller);
-    await caller.db.execute(preparedSql`
+    caller.db.enqueue(preparedSql`
       UPDATE follow_up f SET done_at = ${fulfilmentTime}
       WHERE ${condition} AND NOT f.is_ticked AND f.done_at IS DISTINCT FROM ${fulfilmentTime}`);
   }

@@ -8,8 +8,8 @@ const LATEST_VISIT_TIME = sql`(SELECT max(v.visited_at) FROM visit v
 
 @Injectable()
 export class LastVisitsRepository {
-  async updateLastVisits(tenant: Tenant, customerIds: readonly string[]): Promise<void> {
-    await tenant.db.execute(preparedSql`
+  updateLastVisits(tenant: Tenant, customerIds: readonly string[]): void {
+    tenant.db.enqueue(preparedSql`
       UPDATE customer c SET last_visit_at = ${LATEST_VISIT_TIME}
       WHERE c.id = ANY(${customerIds}::uuid[])
         AND c.last_visit_at IS DISTINCT FROM ${LATEST_VISIT_TIME}`);

@@ -10,7 +10,7 @@ export class LastVisitsService {
    * Recomputes lastVisitAt. The customers must have been locked for update in an earlier statement,
    * or this one could miss a concurrent visit.
    */
-  refreshLastVisits(tenant: Tenant, customerIds: readonly string[]): Promise<void> {
-    return this.repository.updateLastVisits(tenant, customerIds);
+  refreshLastVisits(tenant: Tenant, customerIds: readonly string[]): void {
+    this.repository.updateLastVisits(tenant, customerIds);
   }
 }

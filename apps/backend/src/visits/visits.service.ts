@@ -59,8 +59,8 @@ export class VisitsService {
 
     const newVisit = { id, customerId: customer.id, visitedAt, summary };
     if (canWrite && (await this.repository.insertVisit(caller, newVisit))) {
-      await this.lastVisits.refreshLastVisits(caller, [customer.id]);
-      await this.followUps.completeFulfilled(caller, { customerIds: [customer.id] });
+      this.lastVisits.refreshLastVisits(caller, [customer.id]);
+      this.followUps.completeFulfilled(caller, { customerIds: [customer.id] });
     }
     // Without an insert, only the author's repeat of a stored visit succeeds.
     const visit = requireFound(await this.repository.findVisit(caller, id));
@@ -80,7 +80,7 @@ export class VisitsService {
       assertUnchanged(visit, body);
       const visitedAt = body.visitedAt && clampToNow(caller, body.visitedAt);
       await this.repository.updateVisit(caller, id, { summary, visitedAt });
-      if (visitedAt) await this.refreshCustomer(caller, customer.id);
+      if (visitedAt) this.refreshCustomer(caller, customer.id);
     }
     return requireFound(await this.repository.findVisit(caller, id));
   }
@@ -91,7 +91,7 @@ export class VisitsService {
     if (visit.workLogId) return this.workLogs.deleteWorkLog(caller, visit.workLogId);
 
     await this.repository.updateVisit(caller, id, { deletedAt: caller.now });
-    await this.refreshCustomer(caller, customer.id);
+    this.refreshCustomer(caller, customer.id);
     await this.audit.recordEntry(caller, {
       category: "deletion",
       description: `Deleted a visit to ${customer.name}`,
@@ -123,8 +123,8 @@ export class VisitsService {
     return { customer, visit: requireFound(await this.repository.findStoredVisit(caller, id)) };
   }
 
-  private async refreshCustomer(caller: Caller, customerId: string): Promise<void> {
-    await this.lastVisits.refreshLastVisits(caller, [customerId]);
-    await this.followUps.refreshFulfilment(caller, { customerIds: [customerId] });
+  private refreshCustomer(caller: Caller, customerId: string): void {
+    this.lastVisits.refreshLastVisits(caller, [customerId]);
+    this.followUps.refreshFulfilment(caller, { customerIds: [customerId] });
   }
 }

@@ -56,10 +56,10 @@ export class WorkLogsService {
       return this.resolveRepeatedCreate(caller, id, eventId);
     }
     if (body.nextStepAt)
-      await this.saveNextStep(caller, event, { id, dueOn: body.nextStepAt, writtenAt });
+      this.saveNextStep(caller, event, { id, dueOn: body.nextStepAt, writtenAt });
     const scope = getActivityScope(event);
-    await this.lastVisits.refreshLastVisits(caller, scope.customerIds);
-    await this.followUps.completeFulfilled(caller, scope);
+    this.lastVisits.refreshLastVisits(caller, scope.customerIds);
+    this.followUps.completeFulfilled(caller, scope);
     return requireFound(await this.reading.findOwnLog(caller, id));
   }
 
@@ -71,8 +71,8 @@ export class WorkLogsService {
       await this.followUps.removeNextStep(caller, id);
     } else if (body.nextStepAt && body.nextStepAt !== log.nextStepAt) {
       const writtenAt = caller.now.toISOString();
-      await this.saveNextStep(caller, event, { id, dueOn: body.nextStepAt, writtenAt });
-      await this.followUps.refreshFollowUp(caller, id);
+      this.saveNextStep(caller, event, { id, dueOn: body.nextStepAt, writtenAt });
+      this.followUps.refreshFollowUp(caller, id);
     }
     return requireFound(await this.reading.findOwnLog(caller, id));
   }
@@ -82,7 +82,7 @@ export class WorkLogsService {
     const { event } = await this.lockOwnLog(caller, id);
     await this.repository.updateLog(caller, id, { deletedAt: caller.now });
     await this.followUps.removeNextStep(caller, id);
-    await this.refreshScope(caller, getActivityScope(event));
+    this.refreshScope(caller, getActivityScope(event));
     await this.audit.recordEntry(caller, {
       category: "deletion",
       description: `Deleted a work log of ${event.title}`,
@@ -95,7 +95,7 @@ export class WorkLogsService {
     const customerIds = await this.repository.syncWithEvent(caller, eventId);
     if (!customerIds) return;
     await this.followUps.syncWithEvent(caller, eventId);
-    await this.refreshScope(caller, { eventId, customerIds });
+    this.refreshScope(caller, { eventId, customerIds });
   }
 
   private async resolveRepeatedCreate(
@@ -126,8 +126,8 @@ export class WorkLogsService {
     caller: Caller,
     event: LoggedEvent,
     { id, dueOn, writtenAt }: { id: string; dueOn: IsoDate; writtenAt: string },
-  ): Promise<void> {
-    return this.followUps.saveNextStep(caller, {
+  ): void {
+    this.followUps.saveNextStep(caller, {
       workLogId: id,
       dueOn,
       customerId: event.customerId,
@@ -136,8 +136,8 @@ export class WorkLogsService {
     });
   }
 
-  private async refreshScope(caller: Caller, scope: ActivityScope): Promise<void> {
-    await this.lastVisits.refreshLastVisits(caller, scope.customerIds);
-    await this.followUps.refreshFulfilment(caller, scope);
+  private refreshScope(caller: Caller, scope: ActivityScope): void {
+    this.lastVisits.refreshLastVisits(caller, scope.customerIds);
+    this.followUps.refreshFulfilment(caller, scope);
   }
 }

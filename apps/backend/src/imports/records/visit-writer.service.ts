@@ -38,7 +38,7 @@ export class VisitWriterService implements RecordWriter<VisitRecord> {
 
   private async refreshCustomers(caller: Caller, visits: VisitRecord[]): Promise<void> {
     const customerIds = listCustomerIds(visits);
-    await this.lastVisits.refreshLastVisits(caller, customerIds);
-    await this.followUps.refreshFulfilment(caller, { customerIds });
+    this.lastVisits.refreshLastVisits(caller, customerIds);
+    this.followUps.refreshFulfilment(caller, { customerIds });
   }
 }
