@@ -1,4 +1,4 @@
-import { MAX_UNPACKED_BYTES } from "@roundbook/domain/imports";
+import { HEADER_SEARCH_ROWS, MAX_UNPACKED_BYTES } from "@roundbook/domain/imports";
 import { foldText } from "@roundbook/domain/search";
 import type { TransferKind } from "@roundbook/domain/transfer";
 import { unzipSync } from "fflate";
@@ -8,9 +8,13 @@ import { findHeader } from "../mapping/find-header.ts";
 import { RECORD_NOUNS } from "../mapping/header-aliases.ts";
 import { type Cell, cleanText, isEmptyRow, type SourceRow } from "./cells.ts";
 
-type Sheet = { name: string; rows: SourceRow[] };
+type Sheet = { name: string; values: unknown[][]; topRows: SourceRow[] };
 
-export type WorkbookSheet = { sheetNames: string[]; sheet: string | null; rows: SourceRow[] };
+export type WorkbookSheet = {
+  sheetNames: string[];
+  sheet: string | null;
+  rows: Iterable<SourceRow>;
+};
 
 const SHEET_NAME_BONUS = 100;
 
@@ -52,17 +56,30 @@ function convertRow(values: unknown[]): Cell[] {
   return values.slice(0, values.findLastIndex((value) => value !== null) + 1).map(convertCell);
 }
 
+/** Converts a row at a time, so that no second copy of the sheet is in memory. */
+function* convertRows(values: unknown[][]): Generator<SourceRow> {
+  for (const [index, rowValues] of values.entries()) {
+    yield { number: index + 1, cells: convertRow(rowValues) };
+  }
+}
+
+function listTopRows(values: unknown[][]): SourceRow[] {
+  const topRows: SourceRow[] = [];
+  for (const row of convertRows(values)) {
+    if (!isEmptyRow(row.cells)) topRows.push(row);
+    if (topRows.length === HEADER_SEARCH_ROWS) break;
+  }
+  return topRows;
+}
+
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     assertUnpackedSize(bytes);
-    const sheets = await readXlsxFile(new Blob([bytes as Uint8Array<ArrayBuffer>]), {
-      parseNumber,
-    });
+    const sheets = await readXlsxFile(bytes, { parseNumber });
     return sheets.map(({ sheet, data }) => ({
       name: cleanText(sheet),
-      rows: data
-        .map((values, index) => ({ number: index + 1, cells: convertRow(values) }))
-        .filter(({ cells }) => !isEmptyRow(cells)),
+      values: data,
+      topRows: listTopRows(data),
     }));
   } catch (error) {
     if (error instanceof ApiError) throw error;
@@ -72,10 +89,10 @@ async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   }
 }
 
-function scoreSheet({ name, rows }: Sheet, kind: TransferKind): number {
+function scoreSheet({ name, topRows }: Sheet, kind: TransferKind): number {
   const singularName = foldText(name).replace(/ies$/, "y").replace(/s$/, "");
   const bonus = RECORD_NOUNS[kind].includes(singularName) ? SHEET_NAME_BONUS : 0;
-  return bonus + (findHeader(rows, kind)?.score ?? 0);
+  return bonus + (findHeader(topRows, kind)?.score ?? 0);
 }
 
 /** Without `sheetName`, takes the sheet whose name and header fit `kind` best. */
@@ -84,7 +101,7 @@ export async function readWorkbook(
   kind: TransferKind,
   sheetName: string | undefined,
 ): Promise<WorkbookSheet> {
-  const sheets = (await readSheets(bytes)).filter(({ rows }) => rows.length > 0);
+  const sheets = (await readSheets(bytes)).filter(({ topRows }) => topRows.length > 0);
   const scores = sheets.map((sheet) => scoreSheet(sheet, kind));
   const sheet = sheetName
     ? sheets.find(({ name }) => name === sheetName)
@@ -95,6 +112,6 @@ export async function readWorkbook(
   return {
     sheetNames: sheets.map(({ name }) => name),
     sheet: sheet?.name ?? null,
-    rows: sheet?.rows ?? [],
+    rows: convertRows(sheet?.values ?? []),
   };
 }
