@@ -79,6 +79,10 @@ CREATE TABLE source_link (
 );
 CALL protect_tenant_table('source_link');
 
+-- True for a record that the undo of its import deleted. The row stays so that devices sync its deletion.
+ALTER TABLE customer ADD is_undone boolean NOT NULL DEFAULT false;
+ALTER TABLE opportunity ADD is_undone boolean NOT NULL DEFAULT false;
+
 -- Deletes, in the given order, each user that no other row refers to. Returns the deleted ids.
 CREATE FUNCTION delete_unused_users(user_ids uuid[]) RETURNS SETOF uuid LANGUAGE plpgsql AS $$
 DECLARE user_id uuid;

@@ -138,5 +138,5 @@ CALL protect_tenant_table('distinct_customer_pair');
 
 -- The records that a manager can restore.
 CREATE INDEX ON customer (company_id, deleted_at, id)
-  WHERE deleted_at IS NOT NULL AND merged_into_id IS NULL;
-CREATE INDEX ON opportunity (company_id, deleted_at, id) WHERE deleted_at IS NOT NULL;
+  WHERE deleted_at IS NOT NULL AND merged_into_id IS NULL AND (NOT is_undone OR last_visit_at IS NOT NULL);
+CREATE INDEX ON opportunity (company_id, deleted_at, id) WHERE deleted_at IS NOT NULL AND NOT is_undone;

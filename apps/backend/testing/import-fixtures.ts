@@ -59,6 +59,10 @@ export function getCounts({ created, updated, skipped }: Record<string, number>)
   return { created, updated, skipped };
 }
 
+export function listNotes({ notes }: { notes: { message: string }[] }) {
+  return notes.map(({ message }) => message);
+}
+
 /** The named fields of every item of a list, sorted, for one deepEqual. */
 export async function listFields(user: ApiClient, path: string, ...fields: string[]) {
   const items = await user.getAllItems(path);

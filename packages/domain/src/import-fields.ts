@@ -55,7 +55,7 @@ export const IMPORT_FIELDS: Record<TransferKind, ImportField[]> = {
     "rateCurrency",
     "id",
   ],
-  visits: [...CUSTOMER_LINK, "visitedAt", "summary", "owner", "id"],
+  visits: [...CUSTOMER_LINK, "visitedAt", "summary", "status", "owner", "id"],
 };
 
 /** A file needs a column for at least one field of each inner list. */
@@ -69,6 +69,7 @@ const REQUIRED_FIELDS: Record<TransferKind, ImportField[][]> = {
 
 export function getImportFieldLabel(kind: TransferKind, field: ImportField): string {
   if (field === "owner" && kind === "visits") return "Author";
+  if (field === "status" && kind === "visits") return "Done";
   if (field === "owner" && kind === "contacts") return "Owner of a new customer";
   return IMPORT_FIELD_LABELS[field];
 }

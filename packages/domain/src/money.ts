@@ -19,6 +19,11 @@ export function validateAmount(label: string, value: unknown): string | undefine
   return amount.round(2).eq(amount) ? undefined : `${label} can have at most 2 decimals`;
 }
 
+/** Rounds half up to at most 2 decimals. */
+export function roundAmount(amount: Money): Money {
+  return new Big(amount).round(2).toFixed();
+}
+
 export function calculateWeightedValue(amount: Money, percent: number): Money {
   return new Big(amount).times(percent).div(100).toFixed(2);
 }

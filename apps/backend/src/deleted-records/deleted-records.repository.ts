@@ -13,12 +13,14 @@ export type RestorableOpportunity = {
   closedAt: string | null;
 };
 
+/** A customer whose import was undone is restorable only when a queued visit has arrived since. */
 function buildRestorableCustomerCondition(caller: Caller): Sql {
-  return sql`c.deleted_at IS NOT NULL AND c.merged_into_id IS NULL AND ${buildCustomerEditability(caller, "c")}`;
+  return sql`c.deleted_at IS NOT NULL AND c.merged_into_id IS NULL
+    AND (NOT c.is_undone OR c.last_visit_at IS NOT NULL) AND ${buildCustomerEditability(caller, "c")}`;
 }
 
 function buildRestorableOpportunityCondition(caller: Caller): Sql {
-  return sql`o.deleted_at IS NOT NULL AND ${buildTeamCondition(caller, "o.owner_id")}`;
+  return sql`o.deleted_at IS NOT NULL AND NOT o.is_undone AND ${buildTeamCondition(caller, "o.owner_id")}`;
 }
 
 @Injectable()
@@ -62,7 +64,7 @@ export class DeletedRecordsRepository {
     id: string,
   ): Promise<{ name: string; ownerId: string | null } | undefined> {
     return caller.db.queryOptionalRow(sql`
-      UPDATE customer c SET deleted_at = NULL
+      UPDATE customer c SET deleted_at = NULL, is_undone = false
       WHERE c.id = ${id} AND ${buildRestorableCustomerCondition(caller)} RETURNING c.name, c.owner_id`);
   }
 

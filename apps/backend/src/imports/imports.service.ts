@@ -6,6 +6,7 @@ import { ApiError, requireFound } from "../common/api-error.ts";
 import type { PageQueryDto } from "../common/dto/page.dto.ts";
 import { IdType, TimestampType } from "../common/fields/index.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
+import { RealtimeService } from "../realtime/realtime.service.ts";
 import type { ImportRequestDto } from "./dto/import-request.dto.ts";
 import type { ImportDto, ImportPageDto } from "./dto/import.dto.ts";
 import { assertImportable } from "./import-input.ts";
@@ -31,6 +32,7 @@ export class ImportsService {
     private readonly importRun: ImportRunService,
     private readonly undo: UndoService,
     private readonly audit: AuditService,
+    private readonly realtime: RealtimeService,
   ) {}
 
   async listImports(caller: Caller, query: PageQueryDto): Promise<ImportPageDto> {
@@ -79,7 +81,7 @@ export class ImportsService {
         await this.jobs.finishImport(caller, context.job.id, outcome);
         if (dryRun) return;
         const counts = `${outcome.created} created, ${outcome.updated} updated, ${outcome.refused} refused`;
-        await this.recordAuditEntry(
+        await this.publishResult(
           caller,
           context.job,
           `Imported ${kind} from ${fileName}: ${counts}`,
@@ -108,7 +110,7 @@ export class ImportsService {
       work: async (caller, context) => {
         const { undone, kept } = await this.undo.runUndo(caller, context);
         await this.jobs.finishUndo(caller, id, { undone, kept });
-        await this.recordAuditEntry(
+        await this.publishResult(
           caller,
           context.job,
           `Undid the import of ${context.job.fileName}: ${undone} undone, ${kept} kept`,
@@ -117,7 +119,9 @@ export class ImportsService {
     });
   }
 
-  private recordAuditEntry(caller: Caller, job: ImportDto, description: string): Promise<void> {
-    return this.audit.recordEntry(caller, { category: "import", description, recordId: job.id });
+  /** Writes the audit entry, and makes the company's open screens refresh. */
+  private async publishResult(caller: Caller, job: ImportDto, description: string): Promise<void> {
+    await this.audit.recordEntry(caller, { category: "import", description, recordId: job.id });
+    this.realtime.emitAfterCommit(caller, "import:finished", {}, { wholeCompany: true });
   }
 }

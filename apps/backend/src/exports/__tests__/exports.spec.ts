@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { MAX_WORKBOOK_ROWS } from "@roundbook/domain/transfer";
 import { parse } from "csv-parse/sync";
 import { readSheet } from "read-excel-file/node";
 import type { ApiClient } from "../../../testing/api-client.ts";
@@ -7,6 +8,7 @@ import { createCustomer } from "../../../testing/customer-fixtures.ts";
 import { downloadFile, runImport } from "../../../testing/import-fixtures.ts";
 import { createOpportunity } from "../../../testing/opportunity-fixtures.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
+import { ExportsRepository } from "../exports.repository.ts";
 
 const server = await startTestServer();
 
@@ -97,3 +99,16 @@ test("a salesperson cannot export", async () => {
   const { owner } = await server.createCompany();
   assert.equal((await owner.send("GET", "/exports/customers")).status, 403);
 });
+
+for (const [format, rowCount, expectedStatus] of [
+  ["xlsx", MAX_WORKBOOK_ROWS - 1, 200],
+  ["xlsx", MAX_WORKBOOK_ROWS, 400],
+  ["csv", MAX_WORKBOOK_ROWS, 200],
+] as const) {
+  test(`an export of ${rowCount} rows as ${format} answers ${expectedStatus}`, async (context) => {
+    const { manager } = await server.createCompany();
+    context.mock.method(server.app.get(ExportsRepository), "countRows", async () => rowCount);
+    const { status } = await manager.send("GET", `/exports/customers?format=${format}`);
+    assert.equal(status, expectedStatus);
+  });
+}

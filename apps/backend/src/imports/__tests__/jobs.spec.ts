@@ -16,6 +16,7 @@ import {
 } from "../../../testing/import-fixtures.ts";
 import type { TestCompany } from "../../../testing/test-company.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
+import { connectTestSocket } from "../../../testing/test-socket.ts";
 import { waitUntil } from "../../../testing/wait-until.ts";
 import { DatabaseService } from "../../database/database.service.ts";
 import { sql } from "../../database/sql.ts";
@@ -186,5 +187,17 @@ test("an import and its undo are in the audit trail, and a preview is not", asyn
       "Imported customers from 客户.csv: 1 created, 0 updated, 0 refused",
       "Undid the import of 客户.csv: 1 undone, 0 kept",
     ],
+  );
+});
+
+test("an import and its undo emit a socket event, and a preview does not", async (context) => {
+  const { manager, owner } = await server.createCompany();
+  const { received } = await connectTestSocket(context, owner);
+  await runImport(manager, "customers", "Name\nAcme", { dryRun: true });
+  await undoImport(manager, await runImport(manager, "customers", "Name\nAcme"));
+  await waitUntil(async () => received.length >= 2);
+  assert.deepEqual(
+    received.map(({ event }) => event),
+    ["import:finished", "import:finished"],
   );
 });

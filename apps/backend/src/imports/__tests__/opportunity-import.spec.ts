@@ -113,7 +113,7 @@ test("an ambiguous amount column is asked about", async () => {
 
 test("amounts obey the rules of typed ones", async () => {
   const { manager } = await server.createCompany();
-  const rows = ["-5.5", "1000000000000", "about 5", "€5", "", "5k"].map(
+  const rows = ["-5.5", "1000000000000", "about 5", "€5", "5k"].map(
     (amount) => `A;Acme;${amount};Lead;2024-01-02`,
   );
   const { problems } = await runImport(manager, "opportunities", HEADER + rows.join("\n"));
@@ -124,7 +124,6 @@ test("amounts obey the rules of typed ones", async () => {
       "Amount must be between 0 and 999,999,999,999.99",
       "Amount “about 5” is not a number",
       "There is no rate for EUR. An administrator can add one in Settings.",
-      "Amount is required",
       "Amount “5k” is not a number",
     ],
   );

@@ -25,6 +25,8 @@ const VARIANTS = {
   "old Mac line ends": CLEAN_FILE.replaceAll("\n", "\r"),
   "mixed line ends": CLEAN_FILE.replace("\n", "\r\n"),
   "a title": `Customers\nExported,2024-01-01\n\n${CLEAN_FILE}`,
+  "Excel's separator line": `sep=,\n${CLEAN_FILE}`,
+  "digits protected as a formula": CLEAN_FILE.replace("00123", '="00123"'),
   "empty rows": CLEAN_FILE.replaceAll("\n", "\n,\n  \n"),
   "spaces after separators": 'Name, Phone\n "Grün, Sohn", +49 30 1\n东方瓷砖, 00123',
   "decomposed accents and no-break spaces": CLEAN_FILE.normalize("NFD").replaceAll(" ", "\u00a0"),
@@ -56,6 +58,13 @@ test("a totals row is not a record", async () => {
     rows.map(({ problem }) => problem),
     [undefined, undefined, "This looks like a totals row"],
   );
+});
+
+test("a German or Japanese totals row is not a record", async () => {
+  for (const label of ["Summe", "Gesamt:", "合計"]) {
+    const [, row] = await readRows(`Name,Revenue\nAcme,7\n${label},7`);
+    assert.equal(row?.problem, "This looks like a totals row", label);
+  }
 });
 
 test("an unclosed quotation mark is reported with its row", async () => {

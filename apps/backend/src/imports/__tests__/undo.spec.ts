@@ -1,8 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createCustomer } from "../../../testing/customer-fixtures.ts";
-import { listFields, runImport, undoImport } from "../../../testing/import-fixtures.ts";
+import {
+  downloadFile,
+  listFields,
+  runImport,
+  undoImport,
+} from "../../../testing/import-fixtures.ts";
+import { createOpportunity } from "../../../testing/opportunity-fixtures.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
+import { createVisit } from "../../../testing/visit-fixtures.ts";
 
 const server = await startTestServer();
 
@@ -88,4 +95,44 @@ test("an import is undone once", async () => {
     (await manager.send("POST", `/imports/${job.id}/undo`)).body.message,
     "This import is already undone",
   );
+});
+
+test("undone records are not listed as deleted records", async () => {
+  const { manager } = await server.createCompany();
+  const file = "Title,Customer,Amount,Close date\nA,Acme,5,2024-01-02";
+  await undoImport(manager, await runImport(manager, "opportunities", file));
+  assert.deepEqual(await manager.getAllItems("/deleted/customers"), []);
+  assert.deepEqual(await manager.getAllItems("/deleted/opportunities"), []);
+});
+
+test("an undone customer is restorable once a queued visit arrives", async () => {
+  const { manager } = await server.createCompany();
+  const job = await runImport(manager, "customers", "Name\nAcme");
+  const [customer] = await manager.getAllItems("/customers");
+  await undoImport(manager, job);
+  await createVisit(manager, customer, { visitedAt: customer.createdAt });
+  assert.deepEqual(await listFields(manager, "/deleted/customers", "name"), [["Acme"]]);
+});
+
+test("undo keeps the customer of a restorable opportunity", async () => {
+  const { manager } = await server.createCompany();
+  const job = await runImport(manager, "customers", "Name\nAcme");
+  const [customer] = await manager.getAllItems("/customers");
+  await manager.delete(`/opportunities/${(await createOpportunity(manager, customer.id)).id}`);
+  assert.equal((await undoImport(manager, job)).kept, 1);
+});
+
+test("an undone customer is no duplicate of its second import", async () => {
+  const { manager } = await server.createCompany();
+  await undoImport(manager, await runImport(manager, "customers", "Name\nAcme"));
+  await runImport(manager, "customers", "Name\nAcme");
+  assert.deepEqual(await manager.getAllItems("/duplicates"), []);
+});
+
+test("an export of customers that were undone since imports as new", async () => {
+  const { manager } = await server.createCompany();
+  const job = await runImport(manager, "customers", "Name\nAcme");
+  const file = await downloadFile(manager, "/exports/customers");
+  await undoImport(manager, job);
+  assert.equal((await runImport(manager, "customers", file)).created, 1);
 });

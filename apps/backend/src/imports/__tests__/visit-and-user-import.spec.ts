@@ -1,8 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { listFields, runImport, sendImport } from "../../../testing/import-fixtures.ts";
+import { listFields, runImport, sendImport, undoImport } from "../../../testing/import-fixtures.ts";
+import {
+  createLoggingScenario,
+  getHoursAgo,
+  getRelativeDate,
+} from "../../../testing/logging-scenario.ts";
 import { TEST_PASSWORD } from "../../../testing/test-company.ts";
 import { startTestServer } from "../../../testing/test-server.ts";
+import { createWorkLog } from "../../../testing/visit-fixtures.ts";
 
 const server = await startTestServer();
 
@@ -18,6 +24,28 @@ test("visits keep their authors and set the customer's last visit", async () => 
     ["Intro", "Mia Manager"],
   ]);
   assert.equal((await runImport(manager, "visits", file)).unchanged, 2);
+});
+
+async function importVisitAfterFollowUp() {
+  const { manager, owner, customer, event } = await createLoggingScenario(server);
+  await createWorkLog(owner, event, { nextStep: "Send samples", nextStepAt: getRelativeDate(-1) });
+  const job = await runImport(
+    manager,
+    "visits",
+    `Customer,Date,Summary,Author\n${customer.name},${getHoursAgo(1)},Demo,Olivia Owner`,
+  );
+  return { manager, owner, job };
+}
+
+test("an imported visit completes its author's due follow-up", async () => {
+  const { owner } = await importVisitAfterFollowUp();
+  assert.deepEqual(await owner.getAllItems("/follow-ups?view=overdue"), []);
+});
+
+test("undoing a visit reopens the follow-up that it completed", async () => {
+  const { manager, owner, job } = await importVisitAfterFollowUp();
+  await undoImport(manager, job);
+  assert.equal((await owner.getAllItems("/follow-ups?view=overdue")).length, 1);
 });
 
 test("a visit in the future is refused", async () => {

@@ -2,6 +2,7 @@ import { IMPORT_FIELD_LABELS, type ImportField } from "@roundbook/domain/import-
 import {
   type Encoding,
   ENCODING_LABELS,
+  MAX_IMPORT_BYTES,
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_ROWS,
   MAX_MAPPED_VALUES,
@@ -66,7 +67,7 @@ export class ImportMappingDto {
 export class UploadRequestDto {
   @Field(
     {
-      schema: { type: "string", format: "binary" },
+      schema: { type: "string", format: "binary", maxLength: MAX_IMPORT_BYTES },
       validate: () => "Send the file as a multipart file",
     },
     { optional: true, description: "CSV or xlsx" },

@@ -9,8 +9,9 @@ type Stage = { id: string; name: string; kind: StageKind };
 
 /** "Won", "Closed Won", "closedwon", "7 - Closed-Lost to Competition", but not "Almost won". */
 function findOutcome(text: string): StageKind | undefined {
-  return /^[\d\W_]*(?:closed[\W_]*)?(won|lost)\b/.exec(foldKeyword(text))?.[1] as
-    StageKind | undefined;
+  const keyword = foldKeyword(text).replace(/^\P{L}*(closed\P{L}*)?/u, "");
+  if (/^((won|gewonnen)\b|(受注|成約)$)/.test(keyword)) return "won";
+  return /^((lost|verloren)\b|失注$)/.test(keyword) ? "lost" : undefined;
 }
 
 export class StageResolver {
@@ -38,17 +39,22 @@ export class StageResolver {
   }
 
   /** A status of won or lost overrides the stage, in which Pipedrive keeps the last open one. */
+  findRowStage(row: Row): Stage | undefined {
+    const name = row.getChoice("stage") ?? "";
+    return (
+      this.findByKind(findOutcome(row.getChoice("status") ?? "")) ??
+      this.getStage(this.choicesByValue.get(name)) ??
+      this.findByName(name)
+    );
+  }
+
   chooseStage(row: Row, storedStageId: string | undefined): Stage {
     const status = row.getChoice("status") ?? "";
     if (foldKeyword(status) === "deleted") refuseRow("This opportunity was deleted in its source");
-    const name = row.getChoice("stage") ?? "";
-    const named =
-      this.findByKind(findOutcome(status)) ??
-      this.getStage(this.choicesByValue.get(name)) ??
-      this.findByName(name);
-    const stage = named ?? this.getStage(storedStageId);
+    const stage = this.findRowStage(row) ?? this.getStage(storedStageId);
     if (stage) return stage;
 
+    const name = row.getChoice("stage");
     const firstStage = requireFound(this.findByKind("open"));
     row.notes.add(
       `${name ? `Stage “${name}” is unknown` : "No stage is given"}: placed in ${firstStage.name}`,

@@ -47,7 +47,7 @@ export function proposeFields(
 }
 
 /** Gives every column a distinct name, by which a mapping can refer to it. */
-function nameColumns(cells: readonly Cell[]): string[] {
+function buildColumnNames(cells: readonly Cell[]): string[] {
   const headers = cells.map((cell) => shortenText(cell, MAX_HEADER_LENGTH));
   return headers.map((header, index) => {
     if (!header) return `Column ${index + 1}`;
@@ -61,7 +61,7 @@ export function mapColumns(
   kind: TransferKind,
   choices: readonly ColumnChoiceDto[] = [],
 ): ColumnChoiceDto[] {
-  const headers = nameColumns(cells);
+  const headers = buildColumnNames(cells);
   for (const { header, field } of choices) {
     if (!headers.includes(header))
       throw new InvalidFieldsError({ mapping: `This file has no column “${header}”` });

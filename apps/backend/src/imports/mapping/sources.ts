@@ -25,10 +25,11 @@ export function detectSource(columns: readonly InspectedColumnDto[]): string {
   return match?.source ?? UNNAMED_SOURCE;
 }
 
+/** A CRM writes one ID differently in its reports and its exports. */
 export function normalizeSourceId(id: string): string {
   return id.length === 18 && SALESFORCE_ID.test(id) && id.endsWith(calculateChecksum(id))
     ? id.slice(0, 15)
-    : id;
+    : id.replace(/^zcrm_/, "");
 }
 
 /** Each checksum character encodes which of five characters are capital letters. */

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { foldText } from "@roundbook/domain/search";
 import { refuseRow } from "../values/row-error.ts";
-import type { CustomerReference, Match, SourceLink } from "./match.ts";
+import type { CustomerReference } from "./customer-reference.ts";
+import type { Match, SourceLink } from "./match.ts";
 
 export type CustomerKeys = {
   id: string;
@@ -9,6 +10,7 @@ export type CustomerKeys = {
   taxId: string | null;
   isDeleted: boolean;
   mergedIntoId: string | null;
+  isSurvivorVisible: boolean;
 };
 
 type Entry = Match & { nameKey?: string; taxKey?: string; hasSourceId?: boolean };
@@ -32,6 +34,10 @@ function buildTaxKey(taxId: string | null | undefined): string | undefined {
     : undefined;
 }
 
+function buildMergeKey({ name, taxId }: { name?: string; taxId?: string | null }): string {
+  return [buildNameKey(name), buildTaxKey(taxId)].join("\n");
+}
+
 /**
  * Finds a row's customer by source id, else by tax ID, else by name. It holds only the customers
  * that the file can mean, so call addReference for every row, then addCustomer, then addLink.
@@ -43,6 +49,7 @@ export class CustomerIndex {
   private readonly entriesByKey = new Map<string, Entry[] | undefined>();
   private readonly entriesBySourceId = new Map<string, Entry | undefined>();
   private readonly survivorIds = new Map<string, string>();
+  private readonly survivorIdsByMergeKey = new Map<string, string>();
   private readonly mergedSourceIds = new Set<string>();
 
   addReference({ sourceId, name, taxId }: CustomerReference): void {
@@ -52,8 +59,13 @@ export class CustomerIndex {
     }
   }
 
-  addCustomer({ id, name, taxId, isDeleted, mergedIntoId }: CustomerKeys): void {
+  addCustomer({ id, name, taxId, isDeleted, mergedIntoId, isSurvivorVisible }: CustomerKeys): void {
     if (mergedIntoId) this.survivorIds.set(id, mergedIntoId);
+    if (mergedIntoId && isSurvivorVisible) {
+      // A row names the merged customer with its tax ID or without one.
+      for (const key of [buildMergeKey({ name }), buildMergeKey({ name, taxId })])
+        this.survivorIdsByMergeKey.set(key, mergedIntoId);
+    }
     if (isDeleted) return;
     const entry = { id, isNew: false, nameKey: buildNameKey(name), taxKey: buildTaxKey(taxId) };
     if (this.indexEntry(entry)) this.entriesById.set(id, entry);
@@ -74,14 +86,17 @@ export class CustomerIndex {
   }
 
   listStoredIds(): string[] {
-    return [...this.entriesById.keys()];
+    return [...new Set([...this.entriesById.keys(), ...this.survivorIdsByMergeKey.values()])];
   }
 
-  isMerged({ sourceId = "" }: CustomerReference): boolean {
-    return this.mergedSourceIds.has(sourceId);
+  isMerged(reference: CustomerReference): boolean {
+    return (
+      this.mergedSourceIds.has(reference.sourceId ?? "") ||
+      this.findSurvivorId(reference) !== undefined
+    );
   }
 
-  /** Rows that mean one customer get the same object. Without a name, there is no new customer. */
+  /** Rows with one source id get the same object. Without a name, there is no new customer. */
   matchCustomer({ sourceId, name, taxId }: CustomerReference): Match | undefined {
     const keys = { nameKey: buildNameKey(name), taxKey: buildTaxKey(taxId) };
     const linked = sourceId ? this.entriesBySourceId.get(sourceId) : undefined;
@@ -90,6 +105,9 @@ export class CustomerIndex {
         this.nameAgreements.set(linked.id, linked.nameKey === keys.nameKey);
       return linked;
     }
+
+    const survivorId = this.findSurvivorId({ sourceId, name, taxId });
+    if (survivorId) return { id: survivorId, isNew: false };
 
     const found = this.findByKeys(keys, sourceId !== undefined);
     if (!found && !name) return undefined;
@@ -102,6 +120,16 @@ export class CustomerIndex {
       this.entriesBySourceId.set(sourceId, entry);
     }
     return entry;
+  }
+
+  /** For a row without a source id whose name only a merged customer has. */
+  private findSurvivorId({ sourceId, name, taxId }: CustomerReference): string | undefined {
+    if (sourceId || this.survivorIdsByMergeKey.size === 0) return undefined;
+    const survivorId = this.survivorIdsByMergeKey.get(buildMergeKey({ name, taxId }));
+    const keys = { nameKey: buildNameKey(name), taxKey: buildTaxKey(taxId) };
+    return survivorId && this.findByKeys(keys, false)?.nameKey !== keys.nameKey
+      ? survivorId
+      : undefined;
   }
 
   private findByKeys({ nameKey, taxKey }: Partial<Entry>, hasSourceId: boolean): Entry | undefined {

@@ -9,8 +9,6 @@ export type Match = {
   unsavedSourceId?: string;
 };
 
-export type CustomerReference = { sourceId?: string; name?: string; taxId?: string };
-
 export type RowMatch = { row: Row; record: Match; customer?: Match };
 
 export type SourceLink = { sourceId: string; recordId: string };

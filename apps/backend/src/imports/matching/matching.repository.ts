@@ -16,8 +16,12 @@ export class MatchingRepository {
   streamVisibleCustomers(caller: Caller): AsyncGenerator<CustomerKeys[]> {
     return streamRows(
       caller.db,
-      sql`SELECT c.id, c.name, c.tax_id, c.deleted_at IS NOT NULL AS is_deleted, c.merged_into_id
-        FROM customer c WHERE ${buildCustomerVisibility(caller, "c")} OR c.merged_into_id IS NOT NULL`,
+      sql`SELECT c.id, c.name, c.tax_id, c.deleted_at IS NOT NULL AS is_deleted, c.merged_into_id,
+          c.merged_into_id IS NOT NULL AND (
+            SELECT s.deleted_at IS NULL AND ${buildCustomerVisibility(caller, "s")}
+            FROM customer s WHERE s.id = c.merged_into_id) IS TRUE AS is_survivor_visible
+        FROM customer c
+        WHERE NOT c.is_undone AND (${buildCustomerVisibility(caller, "c")} OR c.merged_into_id IS NOT NULL)`,
     );
   }
 
@@ -44,7 +48,7 @@ export class MatchingRepository {
     );
   }
 
-  /** After an undo, the same file must import as if for the first time. */
+  /** After an undo, the same file must import as if for the first time, but not revive a merged duplicate. */
   async deleteUndoneLinks(
     caller: Caller,
     importId: string,
@@ -52,6 +56,7 @@ export class MatchingRepository {
   ): Promise<void> {
     await caller.db.execute(sql`
       DELETE FROM source_link WHERE record_id = ANY(${deletedIds}::uuid[])
-        OR (import_id = ${importId} AND record_id <> ALL(${keptIds}::uuid[]))`);
+        OR (import_id = ${importId} AND record_id <> ALL(${keptIds}::uuid[])
+          AND record_id NOT IN (SELECT id FROM customer WHERE merged_into_id IS NOT NULL))`);
   }
 }

@@ -2,6 +2,7 @@ import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { Injectable } from "@nestjs/common";
 import type { Caller } from "../../access/caller.ts";
 import type { ImportInput } from "../import-input.ts";
+import type { Lookups } from "../lookups/lookups.service.ts";
 import { unpackBatch } from "../reading/row-batches.ts";
 import { RecordsRepository } from "../records/records.repository.ts";
 import { KIND_RULES } from "../rules/index.ts";
@@ -23,17 +24,17 @@ export class MatchingService {
     private readonly records: RecordsRepository,
   ) {}
 
-  async buildMatcher(caller: Caller, input: ImportInput): Promise<RowMatcher> {
+  async buildMatcher(lookups: Lookups, input: ImportInput): Promise<RowMatcher> {
     const { kind, file } = input;
-    const matcher = new RowMatcher(caller, input, KIND_RULES[kind]);
+    const matcher = new RowMatcher(lookups, input, KIND_RULES[kind]);
     for (const batch of file.batches) {
       for (const source of unpackBatch(batch)) {
         catchRefusal(() => matcher.addReferences(new Row(source, file.layout)));
       }
       await yieldToEventLoop();
     }
-    if (kind !== "users") await this.loadCustomers(caller, file.source, matcher.customers);
-    await this.loadRecords(caller, { kind, source: file.source }, matcher);
+    if (kind !== "users") await this.loadCustomers(lookups.caller, file.source, matcher.customers);
+    await this.loadRecords(lookups, { kind, source: file.source }, matcher);
     return matcher;
   }
 
@@ -48,14 +49,19 @@ export class MatchingService {
     await this.loadLinks(caller, { kind: "customers", source }, index, ownIds);
   }
 
-  private async loadRecords(caller: Caller, scope: LinkScope, matcher: RowMatcher): Promise<void> {
+  private async loadRecords(
+    lookups: Lookups,
+    scope: LinkScope,
+    matcher: RowMatcher,
+  ): Promise<void> {
+    const { caller } = lookups;
     const { signatures, belongsToCustomer } = KIND_RULES[scope.kind];
     if (!signatures) return;
     const customerIds = belongsToCustomer ? matcher.customers.listStoredIds() : undefined;
     const ownIds: string[] = [];
     for await (const records of this.records.streamRecords(caller, scope.kind, customerIds)) {
       for (const record of records) {
-        matcher.records.addRecord(record, signatures.readRecord(record, caller));
+        matcher.records.addRecord(record, signatures.readRecord(record, lookups));
         if (matcher.records.isReferenced(record.id)) ownIds.push(record.id);
       }
     }

@@ -9,15 +9,20 @@ function buildKey(customerId: string | undefined, { key }: Signature): string {
   return hash("sha1", `${customerId}:${key}`, "base64");
 }
 
-/** The number of leading details that agree, or -1 when the two cannot be the same record. */
-function rankCandidate(candidate: Candidate, signature: Signature): number {
-  const index = signature.details.findIndex(
-    (detail, detailIndex) => detail !== candidate.details[detailIndex],
-  );
-  if (index === -1) return signature.details.length;
-  return index === 0 && (candidate.requiresFirstDetail || signature.requiresFirstDetail)
-    ? -1
-    : index;
+/**
+ * 0 when all details agree. A differing detail adds more than all later ones together. Infinity
+ * when the two cannot be the same record.
+ */
+function calculateDistance(
+  candidate: Candidate,
+  { details, requiresFirstDetail }: Signature,
+): number {
+  const differences = details.map((detail, index) => detail !== candidate.details[index]);
+  const [isFirstDifferent, ...laterDifferences] = differences;
+  if (isFirstDifferent && (candidate.requiresFirstDetail || requiresFirstDetail)) {
+    if (details[0] !== undefined || laterDifferences.includes(true)) return Infinity;
+  }
+  return differences.reduce((distance, isDifferent) => 2 * distance + Number(isDifferent), 0);
 }
 
 /**
@@ -91,13 +96,13 @@ export class RecordIndex {
     hasSourceId: boolean,
   ): string | undefined {
     const candidates = this.candidatesByKey.get(key) ?? [];
-    let best = { index: -1, rank: -1 };
+    let best = { index: -1, distance: Infinity };
     for (const [index, candidate] of candidates.entries()) {
       if (this.referencedIds.has(candidate.id)) continue;
       if (hasSourceId && !this.idsWithoutSourceId.has(candidate.id)) continue;
-      const rank = rankCandidate(candidate, signature);
-      if (rank > best.rank) best = { index, rank };
-      if (rank === signature.details.length) break;
+      const distance = calculateDistance(candidate, signature);
+      if (distance < best.distance) best = { index, distance };
+      if (distance === 0) break;
     }
     return best.index === -1 ? undefined : candidates.splice(best.index, 1)[0]?.id;
   }

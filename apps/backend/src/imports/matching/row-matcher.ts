@@ -1,37 +1,19 @@
 import { hash } from "node:crypto";
-import { CUSTOMER_RULES } from "@roundbook/domain/customers";
 import { UNNAMED_SOURCE } from "@roundbook/domain/imports";
-import type { Caller } from "../../access/caller.ts";
 import { ApiError } from "../../common/api-error.ts";
 import type { ImportInput } from "../import-input.ts";
+import type { Lookups } from "../lookups/lookups.service.ts";
 import type { ImportRecord } from "../records/records.ts";
 import type { KindRules } from "../rules/kind-rules.ts";
 import { refuseRow } from "../values/row-error.ts";
 import type { Row } from "../values/row.ts";
 import { CustomerIndex } from "./customer-index.ts";
-import type { CustomerReference, Match, RowMatch } from "./match.ts";
+import { readLinkedCustomer, readOwnCustomer } from "./customer-reference.ts";
+import type { Match, RowMatch } from "./match.ts";
 import { RecordIndex } from "./record-index.ts";
 
 // With fewer known IDs than this, different names are more likely renames than another source.
 const MIN_COMPARED_NAMES = 3;
-
-const CUSTOMER_NAME_RULE = { ...CUSTOMER_RULES.name, label: "Customer name" };
-
-export function readLinkedCustomer(row: Row): CustomerReference {
-  return {
-    sourceId: row.getSourceId("customerId"),
-    name: row.getText("customerName", CUSTOMER_NAME_RULE),
-    taxId: row.getText("customerTaxId", CUSTOMER_RULES.taxId),
-  };
-}
-
-function readOwnCustomer(row: Row): CustomerReference {
-  return {
-    sourceId: row.getSourceId("id"),
-    name: row.getText("name", CUSTOMER_RULES.name),
-    taxId: row.getText("taxId", CUSTOMER_RULES.taxId),
-  };
-}
 
 /** Decides which record each row of one file means. */
 export class RowMatcher {
@@ -40,7 +22,7 @@ export class RowMatcher {
   private readonly rowNumbersByIdentity = new Map<string, number>();
 
   constructor(
-    private readonly caller: Caller,
+    private readonly lookups: Lookups,
     private readonly input: ImportInput,
     private readonly rules: KindRules<ImportRecord>,
   ) {}
@@ -65,7 +47,7 @@ export class RowMatcher {
     const record = this.records.matchRecord(
       sourceId,
       customer?.id,
-      signatures.readRow(row, this.caller),
+      signatures.readRow(row, this.lookups),
     );
     if (record.isNew && this.records.getRecordCount(customer?.id) > maxPerCustomer) {
       refuseRow(`A customer can have at most ${maxPerCustomer} ${this.input.kind}`);

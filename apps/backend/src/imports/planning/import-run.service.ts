@@ -75,7 +75,7 @@ export class ImportRunService {
     const { kind, file } = input;
     if (!job.dryRun) await this.lookups.lockLookups(caller, kind);
     const lookups = await this.lookups.loadLookups(caller, input);
-    const matcher = await this.matching.buildMatcher(caller, input);
+    const matcher = await this.matching.buildMatcher(lookups, input);
     const tally = new Tally();
     const planner = new BatchPlanner(KIND_RULES[kind], lookups, tally);
     const newGroupNames: string[] = [];

@@ -12,7 +12,7 @@ export type ImportOutcome = Pick<
 
 const MAX_SAMPLES_PER_ACTION = 10;
 const MAX_NOTE_COUNT = 100;
-const OTHER_NOTES = "Other unknown owners or stages, which got the defaults";
+const OTHER_NOTES = "Other missing or unknown values, which got the defaults";
 
 /** Derived properties have no label and are not listed as changes. */
 const PROPERTY_LABELS: Record<string, string | undefined> = {

@@ -1,12 +1,13 @@
 import { listFilledCells, type SourceRow } from "./cells.ts";
 
-const TOTALS_LABEL = /^((grand|sub) ?)?(totals?|sum)\b:?( \(.*\))?$/i;
+const TOTALS_LABEL =
+  /^(((grand|sub) ?)?(totals?|sum)|summe|gesamt(summe)?|[合総小]計):?( \(.*\))?$/i;
 const MAX_FOOTER_ROWS = 10;
 const MIN_REPORT_FOOTER_ROWS = 3;
 
 function isTotalsRow({ cells }: SourceRow): boolean {
   const [label = "", ...figures] = listFilledCells(cells);
-  return TOTALS_LABEL.test(label) && figures.every((text) => /^[\d.,\s\p{Sc}]+$/u.test(text));
+  return TOTALS_LABEL.test(label) && figures.every((text) => /^[\d.,\s\p{Sc}\\円]+$/u.test(text));
 }
 
 /** A report's footer is a block of one-cell lines at the end, after an empty row. */

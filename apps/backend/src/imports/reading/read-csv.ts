@@ -34,11 +34,16 @@ function* decodeChunks(bytes: Uint8Array, encoding: Encoding): Generator<string>
   }
 }
 
-function buildRow(record: string[], number: number): SourceRow {
-  return { number, cells: record.map((text) => text && cleanText(unescapeFormula(text))) };
+/** Exporters write ="00123" so that Excel keeps the leading zeros. */
+function parseCellText(text: string): string {
+  return cleanText(/^="([^"]*)"$/.exec(text)?.[1] ?? unescapeFormula(text));
 }
 
-/** The delimiter under which the top of the file has the most convincing header. */
+function buildRow(record: string[], number: number): SourceRow {
+  return { number, cells: record.map((text) => text && parseCellText(text)) };
+}
+
+/** The delimiter under which the top of the file has the header with the highest score. */
 function chooseDelimiter(sample: string, kind: TransferKind): string | undefined {
   const scores = DELIMITERS.map((delimiter) => {
     // The sample can end inside a quoted cell.

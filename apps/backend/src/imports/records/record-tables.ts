@@ -16,6 +16,8 @@ export type RecordTable = {
   name: string;
   columnTypes: ColumnTypes;
   isDeleted: Sql;
+  /** The table has is_undone, which keeps a record that undo deleted out of Deleted records. */
+  hasUndoneFlag?: boolean;
   /** Another record depends on this one. */
   isUsed: Sql;
   buildVisibility: (caller: Caller) => Sql;
@@ -47,6 +49,7 @@ export const RECORD_TABLES: Record<TransferKind, RecordTable> = {
   customers: {
     ...DEFAULTS,
     name: "customer",
+    hasUndoneFlag: true,
     columnTypes: {
       id: "uuid",
       name: "text",
@@ -60,7 +63,7 @@ export const RECORD_TABLES: Record<TransferKind, RecordTable> = {
     },
     isUsed: sql`EXISTS (
       SELECT FROM contact WHERE customer_id = r.id AND (deleted_at IS NULL) IS TRUE
-      UNION ALL SELECT FROM opportunity WHERE customer_id = r.id AND (deleted_at IS NULL) IS TRUE
+      UNION ALL SELECT FROM opportunity WHERE customer_id = r.id AND NOT is_undone
       UNION ALL SELECT FROM visit WHERE customer_id = r.id AND (deleted_at IS NULL) IS TRUE
       UNION ALL SELECT FROM event WHERE customer_id = r.id AND (cancelled_at IS NULL) IS TRUE
       UNION ALL SELECT FROM customer WHERE merged_into_id = r.id)`,
@@ -82,6 +85,7 @@ export const RECORD_TABLES: Record<TransferKind, RecordTable> = {
   opportunities: {
     ...DEFAULTS,
     name: "opportunity",
+    hasUndoneFlag: true,
     columnTypes: {
       id: "uuid",
       customerId: "uuid",

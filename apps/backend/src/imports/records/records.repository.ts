@@ -86,8 +86,9 @@ export class RecordsRepository {
     records: readonly ImportRecord[],
   ): Promise<string[]> {
     const table = RECORD_TABLES[kind];
+    const undoneFlag = table.hasUndoneFlag ? sql`, is_undone = true` : EMPTY_SQL;
     return caller.db.queryColumn(sql`
-      UPDATE ${rawSql(table.name)} r SET deleted_at = ${caller.now}
+      UPDATE ${rawSql(table.name)} r SET deleted_at = ${caller.now} ${undoneFlag}
       WHERE r.id = ANY(${records.map(({ id }) => id)}::uuid[]) AND (${table.isUsed}) IS FALSE
       RETURNING r.id`);
   }

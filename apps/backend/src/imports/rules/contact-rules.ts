@@ -1,16 +1,29 @@
 import { CONTACT_RULES, MAX_CONTACT_COUNT } from "@roundbook/domain/customers";
 import { foldText } from "@roundbook/domain/search";
+import { validateText } from "@roundbook/domain/text-rules";
 import type { ContactRecord } from "../records/records.ts";
 import { refuseRow } from "../values/row-error.ts";
 import type { Row } from "../values/row.ts";
+import { splitList } from "../values/texts.ts";
 import type { KindRules, Signature } from "./kind-rules.ts";
+
+/** Pipedrive and hand-kept sheets list several addresses in one cell. */
+function readEmail(row: Row): string | undefined {
+  const text = row.getText("email");
+  if (!text || !validateText(CONTACT_RULES.email, text)) return text;
+  const [email = text] = splitList(text);
+  const problem = validateText(CONTACT_RULES.email, email);
+  if (problem) refuseRow(problem);
+  row.notes.add("Several email addresses are given: the first is kept");
+  return email;
+}
 
 function readContact(row: Row): Partial<ContactRecord> {
   return {
     name: row.getText("name", CONTACT_RULES.name),
     title: row.getText("title", CONTACT_RULES.title),
     phone: row.getText("phone", CONTACT_RULES.phone),
-    email: row.getText("email", CONTACT_RULES.email),
+    email: readEmail(row),
   };
 }
 

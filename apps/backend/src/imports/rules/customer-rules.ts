@@ -7,7 +7,7 @@ import {
 } from "@roundbook/domain/customers";
 import { validateText } from "@roundbook/domain/text-rules";
 import type { Lookups } from "../lookups/lookups.service.ts";
-import { readLinkedCustomer } from "../matching/row-matcher.ts";
+import { readLinkedCustomer } from "../matching/customer-reference.ts";
 import type { CustomerRecord } from "../records/records.ts";
 import { refuseRow } from "../values/row-error.ts";
 import type { Row } from "../values/row.ts";

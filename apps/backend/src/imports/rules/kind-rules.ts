@@ -1,4 +1,3 @@
-import type { Caller } from "../../access/caller.ts";
 import type { Lookups } from "../lookups/lookups.service.ts";
 import type { ImportRecord } from "../records/records.ts";
 import type { Row } from "../values/row.ts";
@@ -6,9 +5,9 @@ import type { Row } from "../values/row.ts";
 /** What identifies a record, within its customer, when no source id does. */
 export type Signature = {
   key: string;
-  /** Chooses among records with one key, most telling first. */
+  /** Chooses among records with one key, most significant first. */
   details: (string | undefined)[];
-  /** With a different first detail, it is a different record. */
+  /** With a different first detail, it is a different record. A row without one must agree on the others. */
   requiresFirstDetail?: boolean;
 };
 
@@ -20,8 +19,8 @@ export type KindRules<Item extends ImportRecord> = {
   maxPerCustomer?: number;
   /** Absent for customers, which CustomerIndex identifies. */
   signatures?: {
-    readRow(row: Row, caller: Caller): Signature;
-    readRecord(record: Item, caller: Caller): Signature;
+    readRow(row: Row, lookups: Lookups): Signature;
+    readRecord(record: Item, lookups: Lookups): Signature;
   };
   getLabel(record: Item): string;
   /** The record after the row is applied. An empty cell keeps the stored value. */

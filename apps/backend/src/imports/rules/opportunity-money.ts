@@ -1,4 +1,4 @@
-import { validateAmount } from "@roundbook/domain/money";
+import { roundAmount, validateAmount } from "@roundbook/domain/money";
 import type { Lookups } from "../lookups/lookups.service.ts";
 import { shortenText } from "../reading/cells.ts";
 import type { OpportunityRecord } from "../records/records.ts";
@@ -8,8 +8,23 @@ import type { Row } from "../values/row.ts";
 
 const RATE_PATTERN = /^(?=.*[1-9])\d{1,9}(\.\d{1,10})?$/;
 
+export const DEFAULT_AMOUNT = "0";
+
+/** A workbook's formula result has more decimals than the sheet shows, so it is rounded. */
+export function findAmount(row: Row): string | undefined {
+  const amount = row.getQuantity("amount")?.decimal;
+  if (!amount || !Number.isFinite(row.getCell("amount"))) return amount;
+  const rounded = roundAmount(amount);
+  if (rounded !== amount) row.notes.add("Amounts are rounded to 2 decimals");
+  return rounded;
+}
+
 export function readAmount(row: Row, stored: OpportunityRecord | undefined): string {
-  const amount = row.getQuantity("amount")?.decimal ?? stored?.amount ?? "";
+  const amount = findAmount(row) ?? stored?.amount;
+  if (!amount) {
+    row.notes.add(`No amount is given: set to ${DEFAULT_AMOUNT}`);
+    return DEFAULT_AMOUNT;
+  }
   const problem = validateAmount("Amount", amount);
   return problem ? refuseRow(problem) : amount;
 }

@@ -1,42 +1,35 @@
 import { OPPORTUNITY_RULES } from "@roundbook/domain/opportunities";
 import { foldText } from "@roundbook/domain/search";
-import type { Caller } from "../../access/caller.ts";
 import type { OpportunityRecord } from "../records/records.ts";
 import { refuseRow } from "../values/row-error.ts";
-import type { Row } from "../values/row.ts";
 import type { KindRules } from "./kind-rules.ts";
-import { readAmount, readClosedRate, readCurrency } from "./opportunity-money.ts";
-import { isFuture, resolvePastTime } from "./past-time.ts";
+import { readClosedAt, readExpectedClose } from "./opportunity-dates.ts";
+import {
+  DEFAULT_AMOUNT,
+  findAmount,
+  readAmount,
+  readClosedRate,
+  readCurrency,
+} from "./opportunity-money.ts";
 
 const MISSING_LOST_REASON = "Not recorded";
-
-/** Most CRMs keep one date, which is the real closing date once the opportunity is closed. */
-function readClosedAt(row: Row, stored: OpportunityRecord | undefined, caller: Caller): string {
-  const expectedClose = row.getDate("expectedClose");
-  const isAlreadyDated = stored?.closedAt && stored.expectedClose === expectedClose?.date;
-  const date = row.getDate("closedAt") ?? (isAlreadyDated ? undefined : expectedClose);
-  if (!date)
-    return stored?.closedAt ?? refuseRow("A won or lost opportunity needs its closing date");
-  if (!isFuture(date, caller)) return resolvePastTime(date, stored?.closedAt, caller);
-  row.notes.add("A closing date in the future counts as the day of the import");
-  return stored?.closedAt ?? caller.now.toISOString();
-}
 
 export const OPPORTUNITY_IMPORT_RULES: KindRules<OpportunityRecord> = {
   noun: "opportunity",
   belongsToCustomer: true,
   signatures: {
-    readRow: (row) => ({
+    readRow: (row, { stages }) => ({
       key: foldText(row.getText("title") ?? ""),
       details: [
         (row.getDate("expectedClose") ?? row.getDate("closedAt"))?.date,
-        row.getQuantity("amount")?.decimal,
+        findAmount(row) ?? DEFAULT_AMOUNT,
+        stages.findRowStage(row)?.kind ?? "open",
       ],
     }),
-    // Last year's "Renewal" must survive the import of this year's.
-    readRecord: ({ title, expectedClose, amount, closedAt }) => ({
+    // Last year's "Renewal" must not be overwritten by the import of this year's.
+    readRecord: ({ title, expectedClose, amount, stageId, closedAt }, { stages }) => ({
       key: foldText(title),
-      details: [expectedClose, amount],
+      details: [expectedClose, amount, stages.getStage(stageId)?.kind],
       requiresFirstDetail: closedAt !== null,
     }),
   },
@@ -61,11 +54,7 @@ export const OPPORTUNITY_IMPORT_RULES: KindRules<OpportunityRecord> = {
       currency,
       stageId: stage.id,
       stageEnteredAt: closedAt ?? unmoved?.stageEnteredAt ?? caller.now.toISOString(),
-      expectedClose:
-        row.getDate("expectedClose")?.date ??
-        stored?.expectedClose ??
-        row.getDate("closedAt")?.date ??
-        refuseRow("Expected close is required"),
+      expectedClose: readExpectedClose(row, stored, isClosed, caller),
       closedAt,
       closedRate: isClosed ? readClosedRate(row, currency, unmoved, lookups) : null,
       lostReason:

@@ -1,5 +1,5 @@
 import { normalizeIdentifier } from "@roundbook/domain/accounts";
-import type { Role } from "@roundbook/domain/roles";
+import { type Role, ROLE_LABELS } from "@roundbook/domain/roles";
 import { USER_RULES } from "@roundbook/domain/users";
 import type { UserDirectory } from "../lookups/user-directory.ts";
 import type { UserRecord } from "../records/records.ts";
@@ -14,11 +14,13 @@ const ROLE_PATTERNS: [Role, RegExp][] = [
   ["admin", /^(company |system )?admin(istrator)?$/],
 ];
 
-function readRole(row: Row): Role | undefined {
-  const text = row.getChoice("role");
-  if (!text) return undefined;
-  const [role] = ROLE_PATTERNS.find(([, pattern]) => pattern.test(foldKeyword(text))) ?? [];
-  return role ?? refuseRow(`Role “${text}” must be Salesperson, Manager or Administrator`);
+/** In other CRMs a role is a job title, such as "CEO". An unknown one gets the least access. */
+function readRole(row: Row, stored: UserRecord | undefined): Role {
+  const text = row.getChoice("role") ?? "";
+  const [role = stored?.role] =
+    ROLE_PATTERNS.find(([, pattern]) => pattern.test(foldKeyword(text))) ?? [];
+  if (!role && text) row.notes.add(`Role “${text}” is unknown: set to ${ROLE_LABELS.sales}`);
+  return role ?? "sales";
 }
 
 function readActive(row: Row): boolean | undefined {
@@ -68,7 +70,7 @@ export const USER_IMPORT_RULES: KindRules<UserRecord> = {
         row.getText("name", USER_RULES.displayName) ??
         stored?.displayName ??
         refuseRow("Name is required"),
-      role: readRole(row) ?? stored?.role ?? "sales",
+      role: readRole(row, stored),
       managerId: readManagerId(row, target, users),
       active: readActive(row) ?? stored?.active ?? true,
     };

@@ -3,6 +3,9 @@ import { foldText } from "@roundbook/domain/search";
 // The usual meaning of a sign that several currencies share.
 const MAJOR_CURRENCIES = ["USD", "EUR", "GBP", "JPY"];
 
+// Shift JIS and EUC-KR store the currency sign in the byte that is decoded as a backslash.
+const LOCAL_SIGNS = { 円: ["JPY"], 元: ["CNY", "TWD"], 원: ["KRW"], "\\": ["JPY", "KRW"] };
+
 let codesByName: Map<string, string[]> | undefined;
 
 function normalizeName(name: string): string {
@@ -20,7 +23,7 @@ function getSign(currency: string, currencyDisplay: "symbol" | "narrowSymbol"): 
 
 function buildCodesByName(): Map<string, string[]> {
   const displayNames = new Intl.DisplayNames("en", { type: "currency" });
-  const codes = new Map<string, string[]>();
+  const codes = new Map(Object.entries(LOCAL_SIGNS));
   for (const code of Intl.supportedValuesOf("currency")) {
     const sign = getSign(code, "narrowSymbol");
     for (const name of [

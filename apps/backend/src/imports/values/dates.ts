@@ -15,13 +15,25 @@ const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const SECONDS_PER_DAY = 86_400;
 const TIME =
-  /(?:(?<=\d)t| )(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt)?(?:([+-][01]\d):?([0-5]\d)?)?$/;
+  /(?:(?<=\d)t| )(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)? ?(?:([ap])\.?m\.?)? ?(?:uhr|(z|utc|gmt))?(?:([+-][01]\d):?([0-5]\d)?)?$/;
 const FILLER_WORD =
-  /^(st|nd|rd|th|of|at|de|г|р|[年月日년월일]|(mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/;
+  /^(st|nd|rd|th|of|at|de|г|р|[年년월일]|[月火水木金土日](曜日)?|(mon|tue|wed|thu|fri|sat|sun)[a-z]*|mo|di|mi|do|fr|sa|so|[a-z]+tag|mittwoch)$/;
+// The Japanese eras Reiwa and Heisei, as in "令和6年3月5日" and "R6.3.5".
+const ERA_YEAR = /^(?:(令和|r)|平成|h) ?(\d{1,2}|元)(?=[年./])/;
+const [REIWA_OFFSET, HEISEI_OFFSET] = [2018, 1988];
 
 function expandYear(year: string): string {
   if (year.length !== 2) return year;
   return `${Number(year) < 70 ? 20 : 19}${year}`;
+}
+
+/** Gives four digits to a leading year that is marked as one, so that it is not read as a day. */
+function expandLeadingYear(text: string): string {
+  return text
+    .replace(ERA_YEAR, (_match, reiwa: string | undefined, year: string) =>
+      String((reiwa ? REIWA_OFFSET : HEISEI_OFFSET) + (year === "元" ? 1 : Number(year))),
+    )
+    .replace(/^\d\d(?=[年년])/, expandYear);
 }
 
 /** Returns the year, month and day. */
@@ -63,7 +75,7 @@ export function parseDate(cell: Cell, format: ValueFormat): ParsedDate | undefin
   if (SERIAL_NUMBER.test(text)) return parseDate(convertSerialNumber(text), format);
 
   const timeMatch = TIME.exec(text);
-  const date = parseCalendarDate(text.slice(0, timeMatch?.index), format);
+  const date = parseCalendarDate(expandLeadingYear(text.slice(0, timeMatch?.index)), format);
   if (!date) return undefined;
   if (!timeMatch) return { date };
 

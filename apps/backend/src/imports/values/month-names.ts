@@ -5,7 +5,8 @@ const LOCALES = ["de", "fr", "es", "it", "pt", "nl", "pl", "ru", "uk", "en-GB", 
 let monthNumbersByName: Map<string, number> | undefined;
 
 function buildMonthNumbers(): Map<string, number> {
-  const monthNumbers = new Map<string, number>();
+  // German Excel abbreviates März differently from Intl.
+  const monthNumbers = new Map([["mrz", 3]]);
   for (const locale of LOCALES) {
     for (const month of ["long", "short"] as const) {
       // With a day, the name has the grammatical case that dates use.

@@ -7,7 +7,7 @@ import { type Cell, shortenText, type SourceRow } from "../reading/cells.ts";
 import { DATE_FORMATS, type ParsedDate, parseDate } from "./dates.ts";
 import { NUMBER_FORMATS, parseQuantity, type Quantity } from "./quantities.ts";
 import { refuseRow } from "./row-error.ts";
-import { combineTexts, findDamage } from "./texts.ts";
+import { combineTexts, findCorruption, isEmptyCell } from "./texts.ts";
 
 /** The column indexes of each mapped field. */
 export type Layout = Partial<Record<ImportField, number[]>>;
@@ -45,7 +45,7 @@ export class Row {
       const label = IMPORT_FIELD_LABELS[field];
       this.notes.add(`${label}: some characters were already lost in the file, and show as \ufffd`);
     }
-    const problem = findDamage(field, text) ?? (rule && validateText(rule, text));
+    const problem = findCorruption(field, text) ?? (rule && validateText(rule, text));
     return problem ? refuseRow(problem) : text;
   }
 
@@ -68,7 +68,7 @@ export class Row {
   private listCells(field: ImportField): Cell[] {
     return (this.layout[field] ?? [])
       .map((index) => this.source.cells[index] ?? "")
-      .filter((cell) => cell !== "");
+      .filter((cell) => !isEmptyCell(field, cell));
   }
 
   /** The field's format decides between two readings. A cell with one reading needs no format. */
