@@ -1,5 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import type { Tenant } from "../../access/caller.ts";
+import { acquireAdvisoryLock } from "../../database/advisory-lock.ts";
 import { type Sql, sql } from "../../database/sql.ts";
 
 const IS_RUNNING = sql`'running' IN (status, undo_status)`;
@@ -42,9 +43,7 @@ export class JobStateRepository {
 
   /** Serializes the starts of one company's jobs. */
   async lockJobList({ db, companyId }: Tenant): Promise<void> {
-    await db.execute(
-      sql`SELECT pg_advisory_xact_lock(hashtextextended(${`imports:${companyId}`}, 0))`,
-    );
+    await acquireAdvisoryLock(db, `imports:${companyId}`);
   }
 
   async hasWritingJob({ db }: Tenant): Promise<boolean> {
