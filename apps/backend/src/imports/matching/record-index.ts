@@ -96,12 +96,16 @@ export class RecordIndex {
     hasSourceId: boolean,
   ): string | undefined {
     const candidates = this.candidatesByKey.get(key) ?? [];
-    let best = { index: -1, distance: Infinity };
+    let best = { index: -1, distance: Infinity, firstDetail: "" };
     for (const [index, candidate] of candidates.entries()) {
       if (this.referencedIds.has(candidate.id)) continue;
       if (hasSourceId && !this.idsWithoutSourceId.has(candidate.id)) continue;
       const distance = calculateDistance(candidate, signature);
-      if (distance < best.distance) best = { index, distance };
+      if (distance === Infinity) continue;
+      // A tie goes to the latest date, because a row without a date was stored with its import's.
+      const [firstDetail = ""] = candidate.details;
+      const winsTie = distance === best.distance && firstDetail > best.firstDetail;
+      if (distance < best.distance || winsTie) best = { index, distance, firstDetail };
       if (distance === 0) break;
     }
     return best.index === -1 ? undefined : candidates.splice(best.index, 1)[0]?.id;
