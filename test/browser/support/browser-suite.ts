@@ -47,6 +47,15 @@ export async function startBrowserSuite(webAppDirectory = WEB_APP_DIRECTORY) {
       ...options,
     });
     context.setDefaultTimeout(20_000);
+    // Without the service worker, this keeps each route's script available offline.
+    if (options.serviceWorkers !== "allow") {
+      await context.route("**/app/_expo/**", (route) => {
+        const { pathname } = new URL(route.request().url());
+        return route.fulfill({
+          path: join(webAppDirectory, decodeURIComponent(pathname.replace("/app", ""))),
+        });
+      });
+    }
     const consoleProblems: string[] = [];
     context.on("weberror", (error) => consoleProblems.push(String(error.error().stack)));
     context.on("console", (message) => {

@@ -1,1 +1,1 @@
-export { BoardScreen as default } from "@/features/board/BoardScreen";
+export { BoardRoute as default } from "@/features/shell/AnimatedRoutes";

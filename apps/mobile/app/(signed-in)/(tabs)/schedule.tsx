@@ -1,1 +1,1 @@
-export { ScheduleScreen as default } from "@/features/schedule/ScheduleScreen";
+export { ScheduleRoute as default } from "@/features/shell/AnimatedRoutes";

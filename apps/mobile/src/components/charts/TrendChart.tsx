@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { LineChart } from "react-native-chart-kit/v2";
 import { Circle } from "react-native-svg";
+import { useLazyModule } from "@/lib/lazy-module";
+import { chartKitModule } from "./chart-kit";
 import { type ChartProps, getMaxValue } from "./chart-point";
 import { ColumnFrame } from "./ColumnFrame";
 import { useChartTheme } from "./use-chart-theme";
@@ -14,6 +15,7 @@ const AXIS_HEADROOM = 1.05;
 export function TrendChart(props: ChartProps): ReactNode {
   const { points } = props;
   const theme = useChartTheme();
+  const { exports: chartKit } = useLazyModule(chartKitModule);
   // The two empty points extend the axis, which centres each dot in its column.
   const data = [
     { position: -0.5, value: null },
@@ -24,29 +26,31 @@ export function TrendChart(props: ChartProps): ReactNode {
     <ColumnFrame
       {...props}
       plotPadding={PLOT_PADDING}
-      renderPlot={(size) => (
-        <LineChart
-          {...size}
-          data={data}
-          xKey="position"
-          series={[{ yKey: "value", strokeWidth: 2 }]}
-          yDomain={[0, getMaxValue(points) * AXIS_HEADROOM]}
-          theme={theme}
-          curve="linear"
-          area
-          areaFill={{ fromOpacity: 0.16, toOpacity: 0.08 }}
-          labelStrategy="hide"
-          yAxisLabelWidth={0}
-          formatYLabel={() => ""}
-          showHorizontalGridLines={false}
-          renderDot={({ x, y, color, dataIndex }) => (
-            <>
-              <Circle cx={x} cy={y} r={4} fill={color} />
-              <ValueLabel x={x} y={y - 9} text={points[dataIndex - 1]?.valueLabel} />
-            </>
-          )}
-        />
-      )}
+      renderPlot={(size) =>
+        chartKit && (
+          <chartKit.LineChart
+            {...size}
+            data={data}
+            xKey="position"
+            series={[{ yKey: "value", strokeWidth: 2 }]}
+            yDomain={[0, getMaxValue(points) * AXIS_HEADROOM]}
+            theme={theme}
+            curve="linear"
+            area
+            areaFill={{ fromOpacity: 0.16, toOpacity: 0.08 }}
+            labelStrategy="hide"
+            yAxisLabelWidth={0}
+            formatYLabel={() => ""}
+            showHorizontalGridLines={false}
+            renderDot={({ x, y, color, dataIndex }) => (
+              <>
+                <Circle cx={x} cy={y} r={4} fill={color} />
+                <ValueLabel x={x} y={y - 9} text={points[dataIndex - 1]?.valueLabel} />
+              </>
+            )}
+          />
+        )
+      }
     />
   );
 }

@@ -1,9 +1,14 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
+import * as chartKit from "react-native-chart-kit/v2";
+import { chartKitModule } from "../chart-kit";
 import { ColumnChart } from "../ColumnChart";
 import { ShareChart } from "../ShareChart";
 import { TrendChart } from "../TrendChart";
 import { ValueLabel } from "../ValueLabel";
+
+// Jest runs CommonJS, which has no import().
+chartKitModule.exports.setValue(chartKit);
 
 function renderChart(Chart, values: number[], onPress = jest.fn()) {
   const points = values.map((value, index) => ({

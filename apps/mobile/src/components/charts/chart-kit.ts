@@ -1,0 +1,3 @@
+import { LazyModule } from "@/lib/lazy-module";
+
+export const chartKitModule = new LazyModule(() => import("react-native-chart-kit/v2"));
