@@ -3,7 +3,7 @@ import type {
   BoardFiltersDto,
 } from "@roundbook/backend/opportunities/dto/board.dto";
 import type { OpportunityCardDto } from "@roundbook/backend/opportunities/dto/opportunity.dto";
-import { memo, type ReactNode, useCallback, useMemo, useState } from "react";
+import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
@@ -13,6 +13,8 @@ import { useBoardDrag } from "./board-drag";
 import { calculateLayout, COLUMN_GAP, type Size } from "./board-geometry";
 import { BoardColumn } from "./BoardColumn";
 import { DragOverlay } from "./DragOverlay";
+
+const VISIBLE_PHONE_COLUMN_COUNT = 2;
 
 type BoardProps = {
   columns: BoardColumnDto[];
@@ -29,6 +31,8 @@ export const Board = memo(function Board({ columns, filters, onMove }: BoardProp
     [size, columns.length, isWide],
   );
   const drag = useBoardDrag(layout);
+  // The columns beyond the edge of a phone mount after the first paint.
+  const mountedCount = useDeferredValue(Infinity, isWide ? Infinity : VISIBLE_PHONE_COLUMN_COUNT);
   const requestMove = useCallback(
     (opportunity: OpportunityCardDto, columnIndex?: number) => {
       const stageId = columnIndex === undefined ? undefined : columns[columnIndex]?.stageId;
@@ -54,7 +58,7 @@ export const Board = memo(function Board({ columns, filters, onMove }: BoardProp
           decelerationRate="fast"
           contentContainerStyle={[tw`pb-3`, { gap: COLUMN_GAP, paddingHorizontal: layout.padding }]}
         >
-          {columns.map((column, index) => (
+          {columns.slice(0, mountedCount).map((column, index) => (
             <BoardColumn
               key={column.stageId}
               column={column}

@@ -9,6 +9,7 @@ import { useState } from "react";
 import type { QueryState } from "@/components/states/QueryFallback";
 import { opportunitiesApi } from "@/lib/api/resources/opportunities";
 import { useApiQuery, usePagedQuery } from "@/lib/api/use-api-query";
+import { useEndlessScroll } from "@/lib/api/use-endless-scroll";
 
 export function useBoardQuery(filters: BoardFiltersDto): UseQueryResult<BoardDto> {
   return useApiQuery({
@@ -31,20 +32,18 @@ type ColumnCards = {
 export function useColumnCards(column: BoardColumnDto, filters: BoardFiltersDto): ColumnCards {
   const [isScrolled, setIsScrolled] = useState(false);
   const isPaging = isScrolled && column.nextCursor !== null;
-  const { data, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage } = usePagedQuery(
-    {
-      queryKey: ["board-column", column.stageId, filters],
-      fetchPage: (cursor) =>
-        opportunitiesApi.listColumnCards(column.stageId, { ...filters, cursor }),
-      enabled: isPaging,
-    },
-  );
+  const query = usePagedQuery({
+    queryKey: ["board-column", column.stageId, filters],
+    fetchPage: (cursor) => opportunitiesApi.listColumnCards(column.stageId, { ...filters, cursor }),
+    enabled: isPaging,
+  });
+  const { data, error, isFetching, hasNextPage, fetchNextPage } = query;
+  const cards = data ?? column.items;
+  const loadMore = useEndlessScroll(query, cards.length);
   if (!isPaging) return { cards: column.items, loadMore: () => setIsScrolled(true) };
   return {
-    cards: data ?? column.items,
-    loadMore: () => {
-      if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
-    },
+    cards,
+    loadMore,
     nextPage: !data || hasNextPage ? { error, isFetching, refetch: fetchNextPage } : undefined,
   };
 }

@@ -1,6 +1,6 @@
 import type { CustomerSelectionDto } from "@roundbook/backend/bulk-changes/dto/bulk-change.dto";
 import type { CustomerFiltersDto } from "@roundbook/backend/customers/dto/customer-filters.dto";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { UNSENT_VERSION } from "@/lib/offline/outbox-item";
 import type { Customer } from "../customers/customer-queries";
 import { useSelectionCountQuery } from "./bulk-change-queries";
@@ -38,6 +38,11 @@ export function useCustomerSelection(filters: CustomerFiltersDto): CustomerSelec
   const includesAllMatches = state?.filtersKey === filtersKey;
   if (state?.filtersKey && !includesAllMatches) setState({ toggledIds: [] });
   const toggledIds = state?.toggledIds ?? [];
+  const startSelection = useCallback(
+    (customer?: Customer) =>
+      setState({ toggledIds: customer && isSelectable(customer) ? [customer.id] : [] }),
+    [],
+  );
 
   return {
     isActive: state !== undefined,
@@ -51,8 +56,7 @@ export function useCustomerSelection(filters: CustomerFiltersDto): CustomerSelec
       : { customerIds: toggledIds },
     isSelected: (customer) =>
       isSelectable(customer) && toggledIds.includes(customer.id) !== includesAllMatches,
-    start: (customer) =>
-      setState({ toggledIds: customer && isSelectable(customer) ? [customer.id] : [] }),
+    start: startSelection,
     stop: () => setState(undefined),
     toggleCustomer: ({ id }) =>
       setState({

@@ -5,10 +5,12 @@ import { QueryFallback } from "@/components/states/QueryFallback";
 import { useContactsQuery } from "../contacts/contact-queries";
 import { useCustomerEventsQuery } from "../events/event-queries";
 import { useHistoryQuery } from "../history/history-queries";
+import { useCustomerOpportunitiesQuery } from "../opportunities/opportunity-queries";
 import { AssignSheet } from "../ownership/AssignSheet";
 import { HandoverSheet } from "../ownership/HandoverSheet";
 import { useBriefingQuery } from "../ownership/ownership-queries";
 import { usePoolReturnQuery } from "../pool-rules/pool-rule-queries";
+import { useVisitsQuery } from "../visits/visit-queries";
 import { VisitFormSheet } from "../visits/VisitFormSheet";
 import { WatchButton } from "../watch/WatchButton";
 import { useCustomerQuery } from "./customer-queries";
@@ -17,19 +19,25 @@ import { CustomerMenu } from "./CustomerMenu";
 
 type OpenSheet = { name: "visit" | "assign" | "handover"; toUserId?: string };
 
-/** Starts the Info tab's requests together with the customer's, not after it. */
-function useInfoQueries(customerId: string): void {
+/**
+ * Starts every tab's requests together with the customer's, not after it. As a hook, it would render
+ * the whole screen again for each answer.
+ */
+function TabRequests({ customerId }: { customerId: string }): ReactNode {
   useBriefingQuery(customerId);
   useContactsQuery(customerId);
   useCustomerEventsQuery(customerId);
   useHistoryQuery(customerId);
   usePoolReturnQuery(customerId);
+  useCustomerOpportunitiesQuery(customerId, "open");
+  useCustomerOpportunitiesQuery(customerId, "closed");
+  useVisitsQuery(customerId);
+  return null;
 }
 
 export function CustomerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { query, customer } = useCustomerQuery(id);
-  useInfoQueries(id);
   const [sheet, setSheet] = useState<OpenSheet>();
   // An open sheet outlives a loss of access, so that it keeps what was typed.
   const sheetCustomer = customer ?? query.data;
@@ -51,6 +59,7 @@ export function CustomerScreen(): ReactNode {
 
   return (
     <Screen backTo="/customers" actions={actions}>
+      <TabRequests customerId={id} />
       {customer ? (
         <CustomerDetail customer={customer} onLogVisit={() => setSheet({ name: "visit" })} />
       ) : (

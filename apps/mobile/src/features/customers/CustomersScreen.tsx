@@ -15,9 +15,9 @@ import { useCustomerSelection } from "../bulk-changes/use-customer-selection";
 import { type Customer, useCustomersQuery } from "./customer-queries";
 import { CustomerFilterChips } from "./CustomerFilterChips";
 import { CustomerListActions } from "./CustomerListActions";
-import { CustomerRow } from "./CustomerRow";
+import { CustomerListRow } from "./CustomerListRow";
 import { CustomerSearchBox } from "./CustomerSearchBox";
-import { CustomerTableHead, CustomerTableRow } from "./CustomerTable";
+import { CustomerTableHead } from "./CustomerTable";
 import { useListParams } from "./use-list-params";
 
 function openCustomerForm(): void {
@@ -29,7 +29,6 @@ export function CustomersScreen(): ReactNode {
   const { filters, sort, clearFilters } = useListParams();
   const { query, customers } = useCustomersQuery({ ...filters, sort });
   const selection = useCustomerSelection(filters);
-  const Row = isTable ? CustomerTableRow : CustomerRow;
 
   const renderRow = (customer: Customer, index: number): ReactNode => (
     <>
@@ -37,11 +36,7 @@ export function CustomersScreen(): ReactNode {
       {selection.isActive ? (
         <SelectableCustomerRow customer={customer} selection={selection} isTable={isTable} />
       ) : (
-        <Row
-          customer={customer}
-          onPress={() => router.push(`/customers/${customer.id}`)}
-          onLongPress={() => selection.start(customer)}
-        />
+        <CustomerListRow customer={customer} isTable={isTable} onLongPress={selection.start} />
       )}
     </>
   );
@@ -81,8 +76,7 @@ export function CustomersScreen(): ReactNode {
       <CustomerFilterChips />
       {selection.isActive && <SelectAllCheckbox selection={selection} />}
       <PagedList
-        // A new filter starts at the top.
-        key={JSON.stringify([filters, sort])}
+        scrollKey={JSON.stringify([filters, sort])}
         query={query}
         items={isEmptyPlaceholder ? undefined : customers}
         renderRow={renderRow}

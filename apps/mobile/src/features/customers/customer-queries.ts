@@ -1,6 +1,7 @@
 import type { CustomerListQueryDto } from "@roundbook/backend/customers/dto/customer-filters.dto";
 import type { CustomerDto } from "@roundbook/backend/customers/dto/customer.dto";
 import type { UpdateCustomerDto } from "@roundbook/backend/customers/dto/save-customer.dto";
+import { MAX_PAGE_SIZE } from "@roundbook/domain/request-limits";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { hasErrorCode } from "@/lib/api/api-error";
@@ -52,7 +53,13 @@ export function useCustomersQuery(listQuery: CustomerListQueryDto): {
   const today = useCompanyToday();
   const query = usePagedQuery<CustomerDto>({
     queryKey: ["customers", "list", listQuery],
-    fetchPage: (cursor) => customersApi.listCustomers({ ...listQuery, cursor }),
+    // Later pages are large, so that a far-scrolled list refetches in few requests.
+    fetchPage: (cursor) =>
+      customersApi.listCustomers({
+        ...listQuery,
+        cursor,
+        limit: cursor ? MAX_PAGE_SIZE : undefined,
+      }),
     keepsPreviousData: true,
     isSearch: Boolean(listQuery.q),
     mergeWithBook: useCustomerListMerge(listQuery),

@@ -1,6 +1,6 @@
 import type { HomeDto } from "@roundbook/backend/figures/dto/home.dto";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { ColumnChart } from "@/components/charts/ColumnChart";
 import { TrendChart } from "@/components/charts/TrendChart";
 import { Button } from "@/components/controls/Button";
@@ -14,7 +14,7 @@ function openDashboard(): void {
   router.push("/dashboard?scope=mine");
 }
 
-export function HomeCharts({ home }: { home: HomeDto }): ReactNode {
+export const HomeCharts = memo(function HomeCharts({ home }: { home: HomeDto }): ReactNode {
   const { tw } = useTheme();
   const { currency } = useSession().company;
   return (
@@ -46,4 +46,4 @@ export function HomeCharts({ home }: { home: HomeDto }): ReactNode {
       </Card>
     </Grid>
   );
-}
+});

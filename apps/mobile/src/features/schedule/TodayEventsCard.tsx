@@ -12,13 +12,13 @@ import { Text } from "@/components/display/Text";
 import { EmptyState } from "@/components/states/EmptyState";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { useTheme } from "@/components/theme/use-theme";
+import { useNow } from "@/lib/clock";
 import { formatDate, formatTime, toLocalDate } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
 import { useSession } from "@/lib/session/account-context";
 import { EventBadge } from "../events/EventBadge";
 import { type PendingEvent, useEventsQuery } from "../events/event-queries";
 import { isParticipant } from "../events/event-status";
-import { useNow } from "./use-now";
 
 /** Prominent once the event has started; an icon before, for a visit that happens early. */
 function WriteLogButton({

@@ -1,5 +1,4 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useTheme } from "@/components/theme/use-theme";
@@ -9,8 +8,8 @@ import { useLiveUpdates } from "@/lib/realtime/use-live-updates";
 import { AccountContext } from "@/lib/session/account-context";
 import { sessionStore } from "@/lib/session/session-store";
 import { useStore } from "@/lib/use-store";
-import { RoleGate } from "../settings/RoleGate";
 import { usePushChannel } from "../push/use-push-channel";
+import { ScreenStack } from "./ScreenStack";
 import { Sidebar } from "./Sidebar";
 
 function AppShell(): ReactNode {
@@ -23,12 +22,7 @@ function AppShell(): ReactNode {
     <View style={tw`flex-1 flex-row bg-page`}>
       {isWide && <Sidebar />}
       <View role="main" style={tw`flex-1`}>
-        <Stack
-          screenOptions={{ headerShown: false, title: "Roundbook" }}
-          screenLayout={({ route, children }) => (
-            <RoleGate routeName={route.name}>{children}</RoleGate>
-          )}
-        />
+        <ScreenStack />
       </View>
     </View>
   );

@@ -20,6 +20,7 @@ import { DeactivateUserButton } from "./DeactivateUserButton";
 import { DevicesCard } from "./DevicesCard";
 import { useUpdateUserMutation, useUserQuery } from "./user-admin-queries";
 import { useUsersQuery } from "./user-queries";
+import { useDevicesQuery, useUserSecurityQuery } from "./user-security-queries";
 import { UserHeading } from "./UserHeading";
 import { UserSecurityCard } from "./UserSecurityCard";
 
@@ -65,6 +66,9 @@ export function UserScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isSelf = useSession().user.id === id;
   const query = useUserQuery(id);
+  // Started here so that the cards load alongside the user, not after it.
+  useDevicesQuery(id);
+  useUserSecurityQuery(id);
   const user = query.data;
   if (!user)
     return (

@@ -30,19 +30,14 @@ export async function checkServer(): Promise<void> {
 
 export function startConnectivityMonitor(serverUrl: string): void {
   healthUrl = `${serverUrl}/health`;
-  // netinfo's default reachability URL is a third party's.
-  NetInfo.configure({
-    reachabilityUrl: healthUrl,
-    reachabilityMethod: "GET",
-    reachabilityTest: (response) => Promise.resolve(response.ok),
-    useNativeReachability: false,
-  });
+  // netinfo's own probe polls a third party's host. Failed requests and the socket report an outage.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   // This replaces TanStack Query's browser listeners, which trust navigator.onLine.
   onlineManager.setEventListener(() => undefined);
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+  NetInfo.addEventListener(({ isConnected }) => {
     hasNetwork = isConnected !== false;
     if (!hasNetwork) onlineManager.setOnline(false);
-    else if (isInternetReachable === false || !onlineManager.isOnline()) void checkServer();
+    else void checkServer();
   });
   AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
 }

@@ -1,11 +1,6 @@
-import {
-  hashKey,
-  type InfiniteData,
-  type Query,
-  type QueryClient,
-  type QueryKey,
-} from "@tanstack/react-query";
+import { hashKey, type Query, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import { ApiError } from "../api/api-error";
+import { keepFirstPage } from "../api/paged-data";
 import type { JsonStorage } from "./json-storage";
 import { listReferencedIds, omitHiddenRows } from "./record-references";
 
@@ -13,13 +8,6 @@ const MAX_TOTAL_CHARACTERS = 700_000;
 const MAX_ENTRY_CHARACTERS = 250_000;
 
 export type StoredQuery = { queryKey: QueryKey; data: unknown; updatedAt: number };
-
-/** A paged list is stored as its first page. */
-function trimData(data: unknown): unknown {
-  if (typeof data !== "object" || data === null || !("pageParams" in data)) return data;
-  const { pages, pageParams } = data as InfiniteData<unknown>;
-  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
-}
 
 /** Keeps the most recently fetched query results on the device, one storage entry each. */
 export class QueryPersister {
@@ -89,7 +77,7 @@ export class QueryPersister {
   }
 
   private async saveQuery({ queryKey, queryHash, state, meta }: Query): Promise<void> {
-    const stored = { queryKey, data: trimData(state.data), updatedAt: state.dataUpdatedAt };
+    const stored = { queryKey, data: keepFirstPage(state.data), updatedAt: state.dataUpdatedAt };
     const size = JSON.stringify(stored).length;
     if (meta?.isMemoryOnly || size > MAX_ENTRY_CHARACTERS) return;
     this.sizesByHash.delete(queryHash);

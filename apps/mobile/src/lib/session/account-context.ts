@@ -1,7 +1,8 @@
 import type { SessionDto } from "@roundbook/backend/auth/dto/session.dto";
-import { getZonedDate, type IsoDate } from "@roundbook/domain/dates";
+import type { IsoDate } from "@roundbook/domain/dates";
 import { hasRole, type Role } from "@roundbook/domain/roles";
 import { createContext, use } from "react";
+import { useZonedToday } from "../use-zoned-today";
 import type { Account } from "./account";
 
 export const AccountContext = createContext<Account | undefined>(undefined);
@@ -22,5 +23,5 @@ export function useHasRole(minimumRole: Role): boolean {
 
 /** Today in the company's time zone, which governs every figure and due date. */
 export function useCompanyToday(): IsoDate {
-  return getZonedDate(new Date(), useSession().company.timeZone);
+  return useZonedToday(useSession().company.timeZone);
 }
