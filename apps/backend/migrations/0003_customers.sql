@@ -57,9 +57,9 @@ CREATE INDEX ON customer (company_id, owner_id, visit_key, id)
   INCLUDE (group_id, last_visit_at, created_at) WHERE deleted_at IS NULL;
 CREATE INDEX ON customer (company_id, visit_key, id)
   INCLUDE (group_id, last_visit_at, created_at) WHERE deleted_at IS NULL AND owner_id IS NULL;
-CREATE INDEX ON customer (company_id, group_id, name, id)
+CREATE INDEX ON customer (company_id, group_id, name, id) INCLUDE (visit_key)
   WHERE deleted_at IS NULL AND group_id IS NOT NULL AND owner_id IS NULL;
-CREATE INDEX ON customer (company_id, group_id, name, id) INCLUDE (owner_id)
+CREATE INDEX ON customer (company_id, group_id, name, id) INCLUDE (owner_id, visit_key)
   WHERE deleted_at IS NULL AND group_id IS NOT NULL;
 CREATE INDEX ON customer (company_id, merged_into_id) WHERE merged_into_id IS NOT NULL;
 CALL protect_tenant_table('customer');

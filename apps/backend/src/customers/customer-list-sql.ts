@@ -17,6 +17,7 @@ export type CustomerListRequest = {
   page: PageRequest;
 };
 
+/** Each scope adds to the start-up time of the statement. */
 const OWNER_SCOPE_COUNT = 4;
 
 const SORT_KEYS = {
@@ -36,12 +37,26 @@ export function buildCursorCondition(sort: CustomerSort, { after }: PageRequest)
   return sql`(c.${rawSql(column)}, c.id) ${rawSql(comparison)} (${after[0]}, ${after[1]})`;
 }
 
-// A scope is a condition on `customer c` that one index serves. IS TRUE hides a condition from the
-// planner, which would otherwise pick another index for it.
+/**
+ * Customers that one index serves. A generic plan knows no values, so each scope must rule the other
+ * indexes out: IS TRUE hides a condition from the planner, and OFFSET 0 keeps conditions out of a subquery.
+ */
+type Scope = {
+  /** On the alias `c`. */
+  condition: Sql;
+  /** Replaces the customer table. */
+  source?: Sql;
+  /** The scope also has an index by group. */
+  hasGroupIndex?: boolean;
+};
+
+function selectByIds(idsQuery: Sql): Sql {
+  return sql`(SELECT * FROM customer WHERE id = ANY(ARRAY(${idsQuery})) OFFSET 0)`;
+}
 
 /** The visible customers among those that `idsQuery` returns. */
-export function buildIdScope(caller: Caller, idsQuery: Sql): Sql {
-  return sql`c.id = ANY(ARRAY(${idsQuery})) AND ${buildCustomerVisibility(caller, "c")} IS TRUE`;
+export function buildIdScope(caller: Caller, idsQuery: Sql): Scope {
+  return { source: selectByIds(idsQuery), condition: buildCustomerVisibility(caller, "c") };
 }
 
 /**
@@ -52,12 +67,16 @@ export function buildVisibleScopes(
   caller: Caller,
   filters: CustomerFiltersDto,
   maxOwnerScopeCount = OWNER_SCOPE_COUNT,
-): Sql[] {
+): Scope[] {
   const { teamIds } = caller;
-  const poolScope = sql`c.owner_id IS NULL`;
-  const buildOwnerScope = (ownerId?: string): Sql => sql`c.owner_id = ${ownerId}`;
-  const guestScope = sql`c.id = ANY(ARRAY(${buildSharedCustomerIdsQuery(caller)}))
-    AND (${buildTeamCondition(caller, "c.owner_id")}) IS FALSE`;
+  const poolScope = { condition: sql`c.owner_id IS NULL`, hasGroupIndex: true };
+  const buildOwnerScope = (ownerId?: string): Scope => ({
+    condition: sql`c.owner_id = ${ownerId}`,
+  });
+  const guestScope = {
+    source: selectByIds(buildSharedCustomerIdsQuery(caller)),
+    condition: sql`(${buildTeamCondition(caller, "c.owner_id")}) IS FALSE`,
+  };
 
   if (filters.watched) return [buildIdScope(caller, buildWatchedIdsQuery(caller))];
   if (filters.unowned) return [poolScope];
@@ -70,14 +89,14 @@ export function buildVisibleScopes(
     const ownerScopes = Array.from({ length }, (_scope, index) => buildOwnerScope(teamIds[index]));
     return [...ownerScopes, poolScope, guestScope];
   }
-  return [sql`${buildCustomerVisibility(caller, "c")} IS TRUE`];
+  return [{ condition: sql`${buildCustomerVisibility(caller, "c")} IS TRUE`, hasGroupIndex: true }];
 }
 
 /** The id, sort key and `extraColumns` of the next `page.fetchCount` matches in `scopes`, in order. */
 export function buildOrderedScan(
   caller: Caller,
-  { filters, sort, page }: CustomerListRequest,
-  scopes: Sql[],
+  { filters: { groupId, ...filters }, sort, page }: CustomerListRequest,
+  scopes: Scope[],
   extraColumns: string[] = [],
 ): Sql {
   const columns = rawSql(["id", SORT_KEYS[sort].column, ...extraColumns].join(", "));
@@ -87,9 +106,11 @@ export function buildOrderedScan(
     buildCursorCondition(sort, page),
   ]);
   const orderAndLimit = sql`ORDER BY ${buildSortOrder(sort, "c")} LIMIT ${page.fetchCount}`;
+  const groupMatch = buildCustomerMatch(caller, { groupId }, "c");
   const branches = scopes.map(
-    (scope) =>
-      sql`(SELECT ${columns} FROM customer c WHERE ${scope} AND ${condition} ${orderAndLimit})`,
+    (scope) => sql`(SELECT ${columns} FROM ${scope.source ?? sql`customer`} c
+      WHERE ${scope.condition} AND ${condition}
+        AND ${scope.hasGroupIndex ? groupMatch : sql`${groupMatch} IS TRUE`} ${orderAndLimit})`,
   );
   return sql`SELECT * FROM (${joinSql(branches, " UNION ALL ")}) c ${orderAndLimit}`;
 }
