@@ -88,6 +88,7 @@ export class DeletedRecordsService {
     }
     await this.repository.restoreOpportunity(caller, id, ownerId);
     await this.recordRestoration(caller, id, `opportunity ${opportunity.title}`);
+    this.opportunities.announceChange(caller, id, [ownerId, customer.ownerId]);
     return this.opportunities.getOpportunity(caller, id);
   }
 

@@ -6,7 +6,9 @@ import { assertRepeatedByAuthor, assertUnchanged, requireFound } from "../common
 import { IdType, TimestampType } from "../common/fields/index.ts";
 import { buildPage, parsePageRequest } from "../common/paging.ts";
 import { CurrencyRatesService } from "../companies/currency-rates.service.ts";
+import type { CustomerAccess } from "../customers/customer-access.repository.ts";
 import { CustomerAccessService } from "../customers/customer-access.service.ts";
+import { RealtimeService } from "../realtime/realtime.service.ts";
 import { StagesService } from "../stages/stages.service.ts";
 import type { ListOpportunitiesDto } from "./dto/list-opportunities.dto.ts";
 import type { OpportunityDto, OpportunityPageDto } from "./dto/opportunity.dto.ts";
@@ -26,6 +28,7 @@ export class OpportunitiesService {
     private readonly stages: StagesService,
     private readonly rates: CurrencyRatesService,
     private readonly audit: AuditService,
+    private readonly realtime: RealtimeService,
   ) {}
 
   async listOpportunities(
@@ -56,7 +59,7 @@ export class OpportunitiesService {
     id: string,
     changes: UpdateOpportunityDto,
   ): Promise<OpportunityDto> {
-    if (changes.customerId) await this.lockNewCustomer(caller, id, changes.customerId);
+    const newCustomer = await this.lockNewCustomer(caller, id, changes.customerId);
     const stored = await this.access.requireEditable(caller, id, "update");
     assertUnchanged(stored, changes);
 
@@ -66,17 +69,34 @@ export class OpportunitiesService {
       if (stored.closedAt) closedRate = rate;
     }
     await this.repository.updateOpportunity(caller, id, { ...changes, closedRate });
+    this.announceChange(caller, id, [stored.ownerId, stored.customerOwnerId, newCustomer?.ownerId]);
     return this.getOpportunity(caller, id);
   }
 
   async deleteOpportunity(caller: Caller, id: string): Promise<void> {
-    const { title } = await this.access.requireEditable(caller, id, "update");
+    const { title, ownerId, customerOwnerId } = await this.access.requireEditable(
+      caller,
+      id,
+      "update",
+    );
     await this.repository.deleteOpportunity(caller, id);
     await this.audit.recordEntry(caller, {
       category: "deletion",
       description: `Deleted opportunity ${title}`,
       recordId: id,
     });
+    this.announceChange(caller, id, [ownerId, customerOwnerId]);
+  }
+
+  /** `readerIds` are the owners of the opportunity and of its customer, where there is one. */
+  announceChange(caller: Caller, id: string, readerIds: (string | null | undefined)[]): void {
+    const ownerIds = readerIds.filter((readerId) => typeof readerId === "string");
+    this.realtime.emitAfterCommit(
+      caller,
+      "opportunity:changed",
+      { opportunityId: id },
+      { ownerIds },
+    );
   }
 
   /** Returns false when a concurrent request took the id. */
@@ -89,13 +109,16 @@ export class OpportunitiesService {
     const [firstStage] = await this.stages.lockStages(caller, "share");
     const currency = request.currency ?? caller.currency;
     await this.rates.requireRate(caller, currency);
-    return this.repository.insertOpportunity(caller, {
+    const ownerId = await this.ownership.chooseOwnerId(caller, [customer.ownerId]);
+    const isInserted = await this.repository.insertOpportunity(caller, {
       ...request,
       id,
       currency,
-      ownerId: await this.ownership.chooseOwnerId(caller, [customer.ownerId]),
+      ownerId,
       stageId: requireFound(firstStage).id,
     });
+    if (isInserted) this.announceChange(caller, id, [ownerId, customer.ownerId]);
+    return isInserted;
   }
 
   private async answerRepeatedCreate(
@@ -110,10 +133,15 @@ export class OpportunitiesService {
     return describeRequestedOpportunity(caller, { ...request, id }, requireFound(firstStage));
   }
 
-  private async lockNewCustomer(caller: Caller, id: string, customerId: string): Promise<void> {
+  /** Returns undefined when the opportunity keeps its customer. */
+  private async lockNewCustomer(
+    caller: Caller,
+    id: string,
+    customerId?: string,
+  ): Promise<CustomerAccess | undefined> {
+    if (!customerId) return undefined;
     const stored = await this.access.requireEditable(caller, id, "none");
-    if (customerId !== stored.customerId) {
-      await this.customers.requireEditable(caller, customerId, "share");
-    }
+    if (customerId === stored.customerId) return undefined;
+    return this.customers.requireEditable(caller, customerId, "share");
   }
 }
