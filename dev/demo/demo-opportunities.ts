@@ -30,9 +30,9 @@ function scheduleOpportunity(
   customer: CustomerDto,
   path: StageDto[],
   lastDayOffset: number,
+  daysPerStage = timeline.random.generateInteger(3, 9),
 ): void {
   const { random } = timeline;
-  const daysPerStage = random.generateInteger(3, 9);
   const amount = String(random.generateInteger(8, 120) * 500);
   const isOpen = path.at(-1)?.kind === "open";
   const fields = {
@@ -77,7 +77,12 @@ export function scheduleDemoOpportunities(
   const getStages = (kind: StageDto["kind"]): StageDto[] =>
     stages.filter((stage) => stage.kind === kind);
   const openStages = getStages("open");
+  const winningPath = [...openStages, ...getStages("won")];
+  const losingPath = [...openStages.slice(0, 2), ...getStages("lost")];
 
+  // A quick win and a loss close today, so that this month has figures from its first day.
+  scheduleOpportunity(timeline, owner, random.pickItem(customers), winningPath, 0, 1);
+  scheduleOpportunity(timeline, owner, random.pickItem(customers), losingPath, 0);
   for (let index = 0; index < OPEN_COUNT_PER_PERSON; index += 1) {
     const path = openStages.slice(0, 1 + (index % openStages.length));
     scheduleOpportunity(
@@ -90,7 +95,7 @@ export function scheduleDemoOpportunities(
   }
   for (let index = 0; index < CLOSED_COUNT_PER_PERSON; index += 1) {
     const path = random.generateBoolean(0.7)
-      ? [...openStages, ...getStages("won")]
+      ? winningPath
       : [
           ...openStages.slice(0, random.generateInteger(1, openStages.length)),
           ...getStages("lost"),

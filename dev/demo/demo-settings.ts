@@ -70,7 +70,7 @@ export async function configureDemoCompany(timeline: DemoTimeline): Promise<Stag
       await admin.put("/targets", {
         month,
         userId: timeline.getUser(account).id,
-        wonValue: "60000",
+        wonValue: "100000",
         visits: 20,
         updatedAt: null,
       });

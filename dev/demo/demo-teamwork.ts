@@ -2,7 +2,7 @@ import type { CustomerDto } from "../../apps/backend/src/customers/dto/customer.
 import { type DemoTimeline, getDemoTime } from "./demo-timeline.ts";
 import { ADMIN, LEAVER_ACCOUNT } from "./test-logins.ts";
 
-/** Today's invitations, a handover briefing, a field change, a duplicate, a leaver and the pool rules. */
+/** Today's invitations, a handover briefing, a field change, a duplicate and a leaver. */
 export async function createDemoTeamwork(
   timeline: DemoTimeline,
   customers: CustomerDto[],
@@ -55,7 +55,4 @@ export async function createDemoTeamwork(
 
   const leaver = await admin.get(`/users/${timeline.getUser(LEAVER_ACCOUNT).id}`);
   await admin.patch(`/users/${leaver.id}`, { active: false, updatedAt: leaver.updatedAt });
-
-  const { updatedAt } = await admin.get("/pool-rules");
-  await admin.patch("/pool-rules", { claimLimit: 40, idleDays: 120, updatedAt });
 }

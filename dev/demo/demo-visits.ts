@@ -10,8 +10,14 @@ const START_HOURS = [9, 13.5, 15];
 const FOLLOW_UP_DELAY_DAYS = 7;
 // Older follow-ups were ticked off; the younger ones are overdue, due or upcoming.
 const OPEN_FOLLOW_UP_DAY_OFFSET = -16;
+// The first visit of these days always leaves a follow-up: one overdue, one due today, one upcoming.
+const FOLLOW_UP_DAY_OFFSETS = [-8, -7, -1];
 
-function scheduleVisit(
+function isFollowUpSlot(dayOffset: number, hour: number): boolean {
+  return FOLLOW_UP_DAY_OFFSETS.includes(dayOffset) && hour === START_HOURS[0];
+}
+
+export function scheduleVisit(
   timeline: DemoTimeline,
   owner: TestUser,
   customer: CustomerDto,
@@ -24,7 +30,7 @@ function scheduleVisit(
   );
   const { title, summary, outcome, nextStep } = timeline.random.pickItem(stories);
   const type = title === "Price review" ? "call" : "visit";
-  const hasFollowUp = timeline.random.generateBoolean(0.6);
+  const hasFollowUp = isFollowUpSlot(dayOffset, hour) || timeline.random.generateBoolean(0.6);
   let eventId: string;
   let workLogId: string;
 
@@ -70,7 +76,9 @@ export function scheduleDemoVisits(
       const customer = customers[(firstIndex + slotIndex) % customers.length] as CustomerDto;
       // Today is always full, so that Home has events to show.
       const isBooked =
-        dayOffset === 0 || (!isWeekend(getDemoTime(dayOffset)) && random.generateBoolean(0.3));
+        dayOffset === 0 ||
+        isFollowUpSlot(dayOffset, hour) ||
+        (!isWeekend(getDemoTime(dayOffset)) && random.generateBoolean(0.3));
       if (isBooked) scheduleVisit(timeline, owner, customer, dayOffset, hour);
     }
   }

@@ -1,18 +1,21 @@
 import type { INestApplication } from "@nestjs/common";
 import { AuthService } from "../../apps/backend/src/auth/auth.service.ts";
 import { CompaniesService } from "../../apps/backend/src/companies/companies.service.ts";
+import type { CustomerDto } from "../../apps/backend/src/customers/dto/customer.dto.ts";
 import { DatabaseService } from "../../apps/backend/src/database/database.service.ts";
 import { createApp } from "../../apps/backend/src/http/create-app.ts";
 import { PasswordsService } from "../../apps/backend/src/passwords/passwords.service.ts";
+import { PoolReturnsService } from "../../apps/backend/src/pool-rules/pool-returns.service.ts";
 import { Settings } from "../../apps/backend/src/settings.ts";
 import { AdjustableClock } from "../../apps/backend/testing/adjustable-clock.ts";
 import { TestUser } from "../../apps/backend/testing/test-company.ts";
 import { createDemoCustomers } from "./demo-customers.ts";
 import { scheduleDemoOpportunities } from "./demo-opportunities.ts";
+import { applyDemoPoolRules } from "./demo-pool.ts";
 import { configureDemoCompany } from "./demo-settings.ts";
 import { createDemoTeamwork } from "./demo-teamwork.ts";
 import { DemoTimeline, getDemoTime } from "./demo-timeline.ts";
-import { scheduleDemoVisits } from "./demo-visits.ts";
+import { scheduleDemoVisits, scheduleVisit } from "./demo-visits.ts";
 import {
   ADMIN,
   DEMO_COMPANY,
@@ -25,6 +28,8 @@ import {
 
 const FOUNDING_DAY_OFFSET = -210;
 const WATCHED_COUNT_PER_PERSON = 4;
+const IDLE_CUSTOMER_INDEX = 6;
+const OVERDUE_VISIT_DAY_OFFSET = -130;
 
 type UserKey = { companyId: string; userId: string };
 
@@ -72,11 +77,15 @@ async function createDemoCompany(app: INestApplication, clock: AdjustableClock):
     const ownCustomers = customers.filter(({ ownerId }) => ownerId === owner.id);
     for (const { id } of ownCustomers.slice(0, WATCHED_COUNT_PER_PERSON))
       await owner.put(`/customers/${id}/watch`);
+    // Two stay idle: one is visited once, long ago, and the other never.
+    const [overdueCustomer] = ownCustomers.splice(IDLE_CUSTOMER_INDEX, 2);
+    scheduleVisit(timeline, owner, overdueCustomer as CustomerDto, OVERDUE_VISIT_DAY_OFFSET, 9);
     scheduleDemoOpportunities(timeline, owner, ownCustomers, stages);
     scheduleDemoVisits(timeline, owner, ownCustomers);
   }
   await timeline.runSteps();
   await createDemoTeamwork(timeline, customers);
+  await applyDemoPoolRules(timeline.getUser(ADMIN.account), clock, app.get(PoolReturnsService));
   for (const user of usersByAccount.values()) await user.send("POST", "/auth/logout");
 }
 

@@ -24,7 +24,9 @@ for (const path of [
   "/watch-list",
   "/invitations",
   "/notices",
-  "/follow-ups",
+  "/follow-ups?view=overdue",
+  "/follow-ups?view=today",
+  "/follow-ups?view=upcoming",
   "/opportunities",
 ]) {
   test(`the demo salesperson has items at ${path}`, async () => {
@@ -32,6 +34,21 @@ for (const path of [
     assert.notDeepEqual((await new ApiClient(server.url, token).get(path)).items, []);
   });
 }
+
+test("the demo salesperson has a handover, a pool return and a pool warning", async () => {
+  const { token } = await signIn(DEMO_COMPANY.code, "m.okafor");
+  const { items } = await new ApiClient(server.url, token).get("/notices");
+  assert.deepEqual(
+    new Set(items.map(({ kind }) => kind)),
+    new Set(["handover", "pool_return", "pool_warning"]),
+  );
+});
+
+test("the demo salesperson has a win and a loss this month", async () => {
+  const { token } = await signIn(DEMO_COMPANY.code, "m.okafor");
+  const { winRate } = await new ApiClient(server.url, token).get("/dashboard?period=month");
+  assert.ok(winRate > 0 && winRate < 1, `winRate is ${winRate}`);
+});
 
 test("the demo leaver is disabled", async () => {
   assert.equal((await signIn(DEMO_COMPANY.code, LEAVER_ACCOUNT)).code, "account_disabled");
