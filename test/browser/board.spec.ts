@@ -183,3 +183,23 @@ test("a manager exports the filtered board", async (t) => {
   assert.match(csv, /Sample wall/);
   assert.doesNotMatch(csv, /Lobby refit/);
 });
+
+test("a manager's open board shows an opportunity that a salesperson creates", async (t) => {
+  const { manager, owner, customer } = await createCompanyWithOpportunity(server);
+  const page = await openPage(t, manager, "/pipeline");
+  await waitForText(page, "Showroom floors");
+  await createOpportunity(owner, customer.id, { title: "Roof terrace" });
+  await waitForText(findColumn(page, "Lead"), "Roof terrace");
+});
+
+test("an opportunity is found from the board by its customer's name", async (t) => {
+  const { manager } = await createTeamBoard();
+  const page = await openPage(t, manager, "/pipeline");
+  await pressButton(page, "Search");
+  await fillFields(page, { "Search by customer": "fjord" });
+  await waitForText(page, "Sample wall");
+  await waitForNoText(page, "Lobby refit");
+  await assertAccessible(page, "opportunity-search");
+  await findText(page, "Sample wall").click();
+  await findButton(page, "Advance").waitFor();
+});

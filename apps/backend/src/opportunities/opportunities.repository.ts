@@ -1,8 +1,13 @@
 import { Injectable } from "@nestjs/common";
+import { parseSearchTerms } from "@roundbook/domain/search";
 import type { Caller } from "../access/caller.ts";
-import { buildOpportunityVisibility, buildTeamCondition } from "../access/visibility.ts";
+import {
+  buildCustomerVisibility,
+  buildOpportunityVisibility,
+  buildTeamCondition,
+} from "../access/visibility.ts";
 import type { PageRequest } from "../common/paging.ts";
-import { buildAssignments, joinConditions, preparedSql, sql } from "../database/sql.ts";
+import { buildAssignments, joinConditions, preparedSql, type Sql, sql } from "../database/sql.ts";
 import type { ListOpportunitiesDto } from "./dto/list-opportunities.dto.ts";
 import type { OpportunityDto } from "./dto/opportunity.dto.ts";
 import type { CreateOpportunityDto, UpdateOpportunityDto } from "./dto/save-opportunity.dto.ts";
@@ -10,19 +15,28 @@ import { buildOpportunityColumns, OPPORTUNITY_JOINS } from "./opportunity-column
 
 type NewOpportunity = Required<CreateOpportunityDto> & { ownerId: string; stageId: string };
 
+// A hidden customer never matches: a match would reveal its contacts and numbers.
+function buildCustomerSearchCondition(caller: Caller, terms: string[]): Sql {
+  return sql`o.customer_id IN (
+    SELECT c.id FROM search_customers(${terms}) found JOIN customer c ON c.id = found.id
+    WHERE ${buildCustomerVisibility(caller, "c")})`;
+}
+
 @Injectable()
 export class OpportunitiesRepository {
   listOpportunities(
     caller: Caller,
-    { customerId, status }: ListOpportunitiesDto,
+    { customerId, status, q = "" }: ListOpportunitiesDto,
     { after, fetchCount }: PageRequest,
   ): Promise<OpportunityDto[]> {
+    const terms = parseSearchTerms(q);
     const condition = joinConditions([
       customerId
         ? sql`o.customer_id = ${customerId} AND ${buildOpportunityVisibility(caller, "o")}`
         : buildTeamCondition(caller, "o.owner_id"),
       status === "open" && sql`o.closed_at IS NULL`,
       status === "closed" && sql`o.closed_at IS NOT NULL`,
+      terms.length > 0 && buildCustomerSearchCondition(caller, terms),
       after && sql`(o.created_at, o.id) < (${after[0]}, ${after[1]})`,
     ]);
     return caller.db.queryRows(sql`

@@ -2,8 +2,10 @@ import type { BoardFiltersDto } from "@roundbook/backend/opportunities/dto/board
 import { router, useLocalSearchParams } from "expo-router";
 import DownloadIcon from "lucide-react-native/icons/download";
 import PlusIcon from "lucide-react-native/icons/plus";
+import SearchIcon from "lucide-react-native/icons/search";
 import { type ReactNode, useMemo, useState } from "react";
 import { Button } from "@/components/controls/Button";
+import { HeaderButton } from "@/components/controls/HeaderButton";
 import { IconButton } from "@/components/controls/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { QueryFallback } from "@/components/states/QueryFallback";
@@ -39,8 +41,13 @@ export function BoardScreen(): ReactNode {
 
   const actions = (
     <>
+      <HeaderButton
+        icon={SearchIcon}
+        label="Search"
+        onPress={() => router.push("/opportunities")}
+      />
       {isManager && (
-        <IconButton icon={DownloadIcon} label="Export" onPress={() => setIsExporting(true)} />
+        <HeaderButton icon={DownloadIcon} label="Export" onPress={() => setIsExporting(true)} />
       )}
       {isWide ? <Button {...CREATE_ACTION} /> : <IconButton {...CREATE_ACTION} />}
     </>

@@ -59,6 +59,16 @@ export function useTeamOpportunitiesQuery(enabled: boolean): PagedQuery<Opportun
   });
 }
 
+/** The team's opportunities, open or closed, at the customers that `q` finds. Newest first. */
+export function useOpportunitySearchQuery(q: string): PagedQuery<OpportunityDto> {
+  return usePagedQuery({
+    queryKey: ["opportunities", { q }],
+    fetchPage: (cursor) => opportunitiesApi.listOpportunities({ q, cursor }),
+    keepsPreviousData: true,
+    isSearch: true,
+  });
+}
+
 export function useStageMovesQuery(id: string): PagedQuery<StageMoveDto> {
   return usePagedQuery({
     queryKey: ["stage-moves", { opportunityId: id }],

@@ -1,0 +1,1 @@
+export { OpportunitySearchScreen as default } from "@/features/opportunities/OpportunitySearchScreen";
