@@ -94,3 +94,15 @@ test("Reload after a conflict keeps both people's changes", async (t) => {
   const { title, amount } = await owner.get(path);
   assert.deepEqual([title, amount], ["My title", "500.00"]);
 });
+
+test("with no customers, the form offers to add one and keeps what was typed", async (t) => {
+  const { owner } = await server.createCompany();
+  const page = await openPage(t, owner, "/opportunities/new");
+  await fillFields(page, VALUES);
+  await pressButton(page, "New customer");
+  await fillFields(page, { Name: "Acme Tiles" });
+  await pressButton(page, "Save");
+  await selectOption(page, "Customer", "Acme Tiles");
+  await pressButton(page, "Save");
+  await page.getByRole("heading", { name: VALUES.Title }).waitFor();
+});

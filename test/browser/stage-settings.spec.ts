@@ -27,7 +27,7 @@ async function openStage(t, manager, name) {
 test("a manager adds a stage with quiet days", async (t) => {
   const { manager } = await server.createCompany();
   const page = await openPage(t, manager, "/settings/stages");
-  await pressButton(page, "Add stage");
+  await pressButton(page, "New stage");
   await fillFields(page, { Name: "Site survey", Percentage: "35", "Quiet days": "14" });
   await assertAccessible(page, "stage-sheet");
   await pressButton(page, "Save");

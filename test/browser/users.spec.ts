@@ -44,7 +44,7 @@ test("an administrator finds one of 500 users, whatever the accents", async (t) 
 test("a new user gets a role, a manager and a temporary password", async (t) => {
   const { admin, manager } = await server.createCompany();
   const page = await openPage(t, admin, "/settings/users");
-  await pressButton(page, "Add user");
+  await pressButton(page, "New user");
   await fillFields(page, {
     Name: LONG_NAME,
     Account: "Mia.Manager",

@@ -1,3 +1,4 @@
+import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import XIcon from "lucide-react-native/icons/x";
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
@@ -10,8 +11,8 @@ type ChipProps = {
   label: string;
   onPress: () => void;
   isActive?: boolean;
-  /** "toggle" switches on and off, "remove" shows a cross, and "open" leads to a list of choices. */
-  action?: "open" | "toggle" | "remove";
+  /** "open" leads to choices, "toggle" switches on and off, and "apply" fills in a suggestion. */
+  action?: "open" | "toggle" | "apply" | "remove";
 };
 
 export function Chip({ label, onPress, isActive = false, action = "open" }: ChipProps): ReactNode {
@@ -34,6 +35,7 @@ export function Chip({ label, onPress, isActive = false, action = "open" }: Chip
         <Text variant="label" color={color} numberOfLines={1} style={tw`shrink`}>
           {label}
         </Text>
+        {action === "open" && <Icon icon={ChevronDownIcon} size={14} color={color} />}
         {action === "remove" && <Icon icon={XIcon} size={14} color={color} />}
       </View>
     </Touchable>

@@ -1,4 +1,5 @@
-import CheckIcon from "lucide-react-native/icons/check";
+import CircleIcon from "lucide-react-native/icons/circle";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "../display/Icon";
@@ -7,9 +8,14 @@ import { useTheme } from "../theme/use-theme";
 import type { Option } from "./options";
 import { Touchable } from "./Touchable";
 
-type OptionRowProps = { option: Option; isSelected: boolean; onPress: () => void };
+type OptionRowProps = {
+  option: Option;
+  isSelected: boolean;
+  onPress: () => void;
+  badge?: ReactNode;
+};
 
-export function OptionRow({ option, isSelected, onPress }: OptionRowProps): ReactNode {
+export function OptionRow({ option, isSelected, onPress, badge }: OptionRowProps): ReactNode {
   const { tw } = useTheme();
   return (
     <Touchable
@@ -28,7 +34,12 @@ export function OptionRow({ option, isSelected, onPress }: OptionRowProps): Reac
         </Text>
         {option.detail ? <Text variant="meta">{option.detail}</Text> : null}
       </View>
-      {isSelected && <Icon icon={CheckIcon} size={18} color="accent" />}
+      {badge}
+      <Icon
+        icon={isSelected ? CircleCheckIcon : CircleIcon}
+        size={18}
+        color={isSelected ? "accent" : "input"}
+      />
     </Touchable>
   );
 }

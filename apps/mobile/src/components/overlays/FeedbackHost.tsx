@@ -36,7 +36,7 @@ function ToastView(): ReactNode {
         style={[
           tw.style(
             "min-h-11 max-w-full flex-row items-center gap-4 rounded-xl border px-4",
-            isError ? "border-danger bg-danger-fill" : "border-control bg-card",
+            isError ? "border-danger bg-danger-fill" : "border-accent-mark bg-accent-fill",
           ),
           SHADOWS.lifted,
         ]}

@@ -55,6 +55,7 @@ export function BulkTagSheet({ selection, onChanged, ...sheet }: BulkSheetProps)
           <Chip
             key={tag}
             label={tag}
+            action="apply"
             onPress={() => form.fields.setValue("tag", tag, { shouldValidate: true })}
           />
         ))}

@@ -1,5 +1,6 @@
 import type { CompanyDto } from "@roundbook/backend/companies/dto/company.dto";
 import CoinsIcon from "lucide-react-native/icons/coins";
+import PlusIcon from "lucide-react-native/icons/plus";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/controls/Button";
@@ -34,6 +35,7 @@ export function RatesCard({ company }: { company: CompanyDto }): ReactNode {
   const action = (
     <Button
       variant="link"
+      icon={PlusIcon}
       label="Add currency"
       needsConnection
       onPress={() => setSheetCurrency("")}

@@ -15,8 +15,9 @@ import type { Contact } from "./contact-queries";
 export function ContactRow({ contact, menu }: { contact: Contact; menu?: ReactNode }): ReactNode {
   const { tw } = useTheme();
   const { name, title, phone, email, syncStatus } = contact;
-  const actions = (
-    <>
+  // Beside the name only, so that an email address has the whole width of the row.
+  const buttons = (
+    <View style={tw`-my-1 -mr-2 flex-row`}>
       {phone ? (
         <IconButton
           icon={PhoneIcon}
@@ -36,14 +37,14 @@ export function ContactRow({ contact, menu }: { contact: Contact; menu?: ReactNo
         />
       ) : null}
       {menu}
-    </>
+    </View>
   );
   return (
     <ListRow
       title={name}
       subtitle={title}
       leading={<Avatar name={name} isRound />}
-      actions={actions}
+      trailing={buttons}
     >
       {phone || email || syncStatus ? (
         <View style={tw`items-start gap-0.5`}>

@@ -1,6 +1,9 @@
 import { DEFAULT_PAGE_SIZE } from "@roundbook/domain/request-limits";
+import { router } from "expo-router";
+import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import type { FieldValues } from "react-hook-form";
+import { Button } from "@/components/controls/Button";
 import type { Option } from "@/components/controls/options";
 import { SelectField, type SelectFieldProps } from "@/components/forms/SelectField";
 import { joinDetails } from "@/lib/format/text";
@@ -34,19 +37,31 @@ export function CustomerField<Values extends FieldValues>({
       detail: joinDetails([groupName, ownerName ?? "Unowned"]),
     }));
   const customerId: string = props.form.fields.watch(props.name);
+  // A required choice with no options would be a dead end.
+  const offersNewCustomer = props.isRequired && query.isSuccess && customers.length === 0;
 
   return (
-    <SelectField
-      {...props}
-      label={label}
-      options={props.isRequired || searchText ? options : [NO_CUSTOMER, ...options]}
-      valueLabel={selectedOption?.value === customerId ? selectedOption.label : valueLabel}
-      isLoading={query.isFetching}
-      onSearch={setSearchText}
-      onSelect={(option) => {
-        setSelectedOption(option);
-        onSelect?.(option);
-      }}
-    />
+    <>
+      <SelectField
+        {...props}
+        label={label}
+        options={props.isRequired || searchText ? options : [NO_CUSTOMER, ...options]}
+        valueLabel={selectedOption?.value === customerId ? selectedOption.label : valueLabel}
+        isLoading={query.isFetching}
+        onSearch={setSearchText}
+        onSelect={(option) => {
+          setSelectedOption(option);
+          onSelect?.(option);
+        }}
+      />
+      {offersNewCustomer && (
+        <Button
+          variant="secondary"
+          icon={PlusIcon}
+          label="New customer"
+          onPress={() => router.push("/customers/new")}
+        />
+      )}
+    </>
   );
 }

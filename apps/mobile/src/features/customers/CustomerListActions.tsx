@@ -5,8 +5,7 @@ import DownloadIcon from "lucide-react-native/icons/download";
 import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import StarIcon from "lucide-react-native/icons/star";
 import { type ReactNode, useState } from "react";
-import { Button } from "@/components/controls/Button";
-import { IconButton } from "@/components/controls/IconButton";
+import { HeaderButton } from "@/components/controls/HeaderButton";
 import { toOptions } from "@/components/controls/options";
 import { OptionSheet } from "@/components/overlays/OptionSheet";
 import { useTheme } from "@/components/theme/use-theme";
@@ -33,13 +32,9 @@ export function CustomerListActions({ onSelect }: { onSelect: () => void }): Rea
 
   return (
     <>
-      {actions.map((action, index) =>
-        isWide ? (
-          <Button key={index} variant="secondary" {...action} />
-        ) : (
-          <IconButton key={index} {...action} />
-        ),
-      )}
+      {actions.map((action, index) => (
+        <HeaderButton key={index} {...action} />
+      ))}
       {openSheet === "export" && (
         <ExportSheet kind="customers" filters={{ ...filters, sort }} onClose={closeSheet} />
       )}

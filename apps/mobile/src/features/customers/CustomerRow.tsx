@@ -44,6 +44,7 @@ export function CustomerRow({ customer, onPress, onLongPress }: CustomerRowProps
       leading={<Avatar name={customer.name} />}
       trailing={!hasClaimButton && <View style={tw`items-end gap-0.5`}>{lastVisit}</View>}
       actions={<CustomerRowActions customer={customer} />}
+      alignment="center"
       onPress={onPress}
       onLongPress={onLongPress}
     >

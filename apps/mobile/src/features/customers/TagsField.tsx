@@ -63,7 +63,7 @@ export function TagsField({ form }: { form: AppForm<CustomerValues> }): ReactNod
           <Chip key={tag} label={tag} action="remove" isActive onPress={() => removeTag(tag)} />
         ))}
         {suggestions.map((tag) => (
-          <Chip key={tag} label={`+ ${tag}`} onPress={() => addTags([tag])} />
+          <Chip key={tag} label={`+ ${tag}`} action="apply" onPress={() => addTags([tag])} />
         ))}
       </View>
     </FieldFrame>

@@ -4,15 +4,21 @@ import TrendingUpIcon from "lucide-react-native/icons/trending-up";
 import TrophyIcon from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { Grid } from "@/components/layout/Grid";
-import { formatCount, formatMoney, formatNumber } from "@/lib/format/numbers";
+import { useTheme } from "@/components/theme/use-theme";
+import { formatCount, formatMoneyToFit, formatNumber } from "@/lib/format/numbers";
 import { useSession } from "@/lib/session/account-context";
 import { formatShare } from "../figures/figure-format";
 import { KpiCard } from "../figures/KpiCard";
 import { openFigure } from "../figures/open-figure";
 import type { DashboardCardProps } from "./use-dashboard-filters";
 
+// A longer amount would wrap in the middle of its digits.
+const MAX_AMOUNT_LENGTHS = { phone: 14, wide: 19 };
+
 export function DashboardKpis({ dashboard, filters }: DashboardCardProps): ReactNode {
   const { currency } = useSession().company;
+  const maxLength = MAX_AMOUNT_LENGTHS[useTheme().isWide ? "wide" : "phone"];
+  const formatAmount = (amount: string): string => formatMoneyToFit(amount, currency, maxLength);
   const personCount = formatCount(
     dashboard.visitsBySalesperson.length,
     "salesperson",
@@ -23,7 +29,7 @@ export function DashboardKpis({ dashboard, filters }: DashboardCardProps): React
       <KpiCard
         icon={TrophyIcon}
         label="Won value"
-        value={formatMoney(dashboard.wonValue, currency)}
+        value={formatAmount(dashboard.wonValue)}
         detail={formatCount(dashboard.wonCount, "opportunity", "opportunities")}
         onPress={() => openFigure("wonValue", filters)}
       />
@@ -37,8 +43,8 @@ export function DashboardKpis({ dashboard, filters }: DashboardCardProps): React
       <KpiCard
         icon={TrendingUpIcon}
         label="Weighted pipeline"
-        value={formatMoney(dashboard.weightedPipeline, currency)}
-        detail={`of ${formatMoney(dashboard.pipeline, currency)} open`}
+        value={formatAmount(dashboard.weightedPipeline)}
+        detail={`of ${formatAmount(dashboard.pipeline)} open`}
         onPress={() => openFigure("weightedPipeline", filters)}
       />
       <KpiCard

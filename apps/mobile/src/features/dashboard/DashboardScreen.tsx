@@ -1,13 +1,11 @@
 import PrinterIcon from "lucide-react-native/icons/printer";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { Button } from "@/components/controls/Button";
-import { IconButton } from "@/components/controls/IconButton";
+import { HeaderButton } from "@/components/controls/HeaderButton";
 import { Grid } from "@/components/layout/Grid";
 import { Screen } from "@/components/layout/Screen";
 import { showErrorToast } from "@/components/overlays/feedback";
 import { QueryFallback } from "@/components/states/QueryFallback";
-import { useTheme } from "@/components/theme/use-theme";
 import { printHtml } from "@/lib/platform/print";
 import { useSession } from "@/lib/session/account-context";
 import { formatPeriod } from "../figures/figure-format";
@@ -26,7 +24,6 @@ import { VisitsCard } from "./VisitsCard";
 const SINGLE_ROW_HEADER_WIDTH = 1100;
 
 export function DashboardScreen(): ReactNode {
-  const { isWide } = useTheme();
   const hasSingleRowHeader = useWindowDimensions().width >= SINGLE_ROW_HEADER_WIDTH;
   const session = useSession();
   const filters = useDashboardFilters();
@@ -48,7 +45,7 @@ export function DashboardScreen(): ReactNode {
     <>
       <ScopeControl filters={filters} />
       {hasSingleRowHeader && <PeriodControl filters={filters} />}
-      {isWide ? <Button variant="secondary" {...printAction} /> : <IconButton {...printAction} />}
+      <HeaderButton {...printAction} />
     </>
   );
 

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { Icon } from "@/components/display/Icon";
 import { Text } from "@/components/display/Text";
+import { useHasMultipleColumns } from "@/components/layout/Grid";
 import { useTheme } from "@/components/theme/use-theme";
 import { useSession } from "@/lib/session/account-context";
 import { formatPersonName } from "../figures/figure-format";
@@ -17,10 +18,13 @@ import {
 } from "./team-columns";
 import type { DashboardFilters } from "./use-dashboard-filters";
 
+const MAX_AMOUNT_LENGTHS = { phone: 5, wide: 11 };
+
 type TeamHeaderRowProps = { sort: TeamFigure; onSort: (figure: TeamFigure) => void };
 
 export function TeamHeaderRow({ sort, onSort }: TeamHeaderRowProps): ReactNode {
-  const { tw, isWide } = useTheme();
+  const { tw } = useTheme();
+  const isWide = useHasMultipleColumns();
   return (
     <View style={tw.style("flex-row items-center bg-fill pl-4", isWide ? "pr-4" : "pr-1")}>
       {isWide && (
@@ -57,7 +61,8 @@ function TeamCell({
   figure,
   label,
 }: TeamMemberRowProps & { figure: TeamFigure; label: string }): ReactNode {
-  const { tw, isWide } = useTheme();
+  const { tw } = useTheme();
+  const isWide = useHasMultipleColumns();
   const { currency } = useSession().company;
   const progress = formatTeamCellProgress(member, figure);
   const isAlert = figure === "overdueFollowUps" && member.overdueFollowUps > 0;
@@ -68,7 +73,7 @@ function TeamCell({
       style={tw.style("min-h-11 flex-1", isWide ? "items-end justify-center py-1.5" : "pb-2 pt-1")}
     >
       <Text variant="label" color={isAlert ? "danger" : "body"}>
-        {formatTeamCell(member, figure, currency, !isWide)}
+        {formatTeamCell(member, figure, currency, MAX_AMOUNT_LENGTHS[isWide ? "wide" : "phone"])}
       </Text>
       {progress ? <Text variant="meta">{progress}</Text> : null}
     </Touchable>
@@ -77,7 +82,8 @@ function TeamCell({
 
 /** On a phone the name has a line of its own above the five cells. */
 export function TeamMemberRow({ member, filters }: TeamMemberRowProps): ReactNode {
-  const { tw, isWide } = useTheme();
+  const { tw } = useTheme();
+  const isWide = useHasMultipleColumns();
   return (
     <View
       style={tw.style(

@@ -34,7 +34,7 @@ export function WonTrendCard({ dashboard, filters: { scope } }: DashboardCardPro
         openFigure("wonValue", { scope, from: wonTrend[0]?.from, to: wonTrend.at(-1)?.to })
       }
     >
-      <TrendChart points={points} emptyMessage="Nothing won in this time." />
+      <TrendChart points={points} emptyMessage="Nothing won in these months." />
     </FigureCard>
   );
 }

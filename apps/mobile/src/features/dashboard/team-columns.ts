@@ -1,6 +1,6 @@
 import type { TeamMemberDto } from "@roundbook/backend/figures/dto/dashboard.dto";
 import { router } from "expo-router";
-import { formatCompactMoney, formatMoney, formatNumber } from "@/lib/format/numbers";
+import { formatMoneyToFit, formatNumber } from "@/lib/format/numbers";
 import { formatShare, getTargetShare, NO_VALUE } from "../figures/figure-format";
 import type { DashboardFilters } from "./use-dashboard-filters";
 
@@ -18,12 +18,12 @@ export function formatTeamCell(
   member: TeamMemberDto,
   figure: TeamFigure,
   currency: string,
-  isCompact = false,
+  maxLength = Infinity,
 ): string {
   const value = member[figure];
   if (value === null) return NO_VALUE;
   if (typeof value === "number") return formatNumber(value);
-  return isCompact ? formatCompactMoney(value, currency) : formatMoney(value, currency);
+  return formatMoneyToFit(value, currency, maxLength);
 }
 
 /** A cell's progress toward its target: "73%" or "of 20". */

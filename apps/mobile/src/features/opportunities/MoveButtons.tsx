@@ -18,7 +18,8 @@ type MoveButtonsProps = {
 export function MoveButtons({ opportunity, stages, onMove }: MoveButtonsProps): ReactNode {
   const { tw, isWide } = useTheme();
   const isOffline = !useIsOnline();
-  const mainStyle = isWide ? tw`min-w-40` : tw`grow`;
+  const mainStyle = isWide ? tw`min-w-40` : tw`grow-8`;
+  const sideStyle = !isWide && tw`grow`;
   if (opportunity.stageKind !== "open") {
     return (
       <Button
@@ -42,12 +43,14 @@ export function MoveButtons({ opportunity, stages, onMove }: MoveButtonsProps): 
           label="Mark Lost"
           isDisabled={isOffline}
           onPress={() => moveTo(stages.find(({ kind }) => kind === "lost"))}
+          style={sideStyle}
         />
         <Button
           variant="secondary"
           label="Mark Won"
           isDisabled={isOffline}
           onPress={() => moveTo(stages.find(({ kind }) => kind === "won"))}
+          style={sideStyle}
         />
         <Button
           label="Advance"

@@ -2,9 +2,11 @@ import type { OpportunityCardDto } from "@roundbook/backend/opportunities/dto/op
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { OptionRow } from "@/components/controls/OptionRow";
+import { Badge } from "@/components/display/Badge";
 import { Sheet } from "@/components/overlays/Sheet";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { joinDetails } from "@/lib/format/text";
+import { STAGE_TONES } from "../stages/stage-display";
 import { useFreshStagesQuery } from "../stages/stage-queries";
 import { MoveForm } from "./MoveForm";
 
@@ -47,10 +49,11 @@ export function MoveSheet({
     <Sheet title={isReopening ? "Reopen in…" : "Move to…"} subtitle={subtitle} onClose={onClose}>
       {choices ? (
         <View role="radiogroup" aria-label="Stage">
-          {choices.map(({ id, name, percent }) => (
+          {choices.map(({ id, name, percent, kind }) => (
             <OptionRow
               key={id}
-              option={{ value: id, label: name, detail: `${percent}%` }}
+              option={{ value: id, label: name }}
+              badge={<Badge label={`${percent}%`} tone={STAGE_TONES[kind]} />}
               isSelected={false}
               onPress={() => setTargetId(id)}
             />

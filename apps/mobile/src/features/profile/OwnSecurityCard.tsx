@@ -70,7 +70,7 @@ export function OwnSecurityCard(): ReactNode {
             action={{
               label: "Replace",
               accessibilityLabel: "Replace authenticator app",
-              onPress: () => setSheet("setUp"),
+              onPress: () => setSheet("replaceAuthenticator"),
             }}
           />
           <SettingRow

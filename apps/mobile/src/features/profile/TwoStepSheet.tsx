@@ -18,6 +18,11 @@ const ACTION_TEXTS = {
     subtitle: "Your other devices will be signed out.",
     submitLabel: "Continue",
   },
+  replaceAuthenticator: {
+    title: "Replace your authenticator app",
+    subtitle: "Your other devices will be signed out.",
+    submitLabel: "Continue",
+  },
   replaceCodes: {
     title: "Make new recovery codes",
     subtitle: "Your current recovery codes will stop working.",
@@ -42,6 +47,7 @@ export function TwoStepSheet({ action, onClose }: TwoStepSheetProps): ReactNode 
   const runAction = async (body: CurrentPasswordDto): Promise<void> => {
     switch (action) {
       case "setUp":
+      case "replaceAuthenticator":
         return setSetup(await profileApi.startTwoStepSetup(body));
       case "replaceCodes":
         return setRecoveryCodes((await profileApi.replaceRecoveryCodes(body)).recoveryCodes);
@@ -60,7 +66,7 @@ export function TwoStepSheet({ action, onClose }: TwoStepSheetProps): ReactNode 
   }
   if (setup) {
     return (
-      <Sheet title={ACTION_TEXTS.setUp.title} onClose={onClose}>
+      <Sheet title={ACTION_TEXTS[action].title} onClose={onClose}>
         <AuthenticatorSetup setup={setup} onConfirmed={setRecoveryCodes} />
       </Sheet>
     );

@@ -33,6 +33,8 @@ export function DayColumn({
 }: DayColumnProps): ReactNode {
   const { tw, isWide } = useTheme();
   const getOffset = (minute: number): number => (minute * hourHeight) / 60;
+  const isToday = day === toLocalDate(now);
+  const nowStyle = { top: getOffset(getClockMinute(now)), pointerEvents: "none" } as const;
   const planEvent = (hour: number): void =>
     router.push(`/events/new?startAt=${setHours(parseISO(day), hour).toISOString()}`);
 
@@ -51,14 +53,7 @@ export function DayColumn({
           ]}
         />
       ))}
-      {day === toLocalDate(now) && (
-        <View
-          style={[
-            tw`absolute inset-x-0 h-0.5 bg-accent-mark`,
-            { top: getOffset(getClockMinute(now)), pointerEvents: "none" },
-          ]}
-        />
-      )}
+      {isToday && <View style={[tw`absolute left-0 right-0.5 h-0.5 bg-accent-mark`, nowStyle]} />}
       {placements.map(({ event, startMinute, endMinute, columnIndex, columnCount }) => (
         <View
           key={event.id}
@@ -78,6 +73,12 @@ export function DayColumn({
           />
         </View>
       ))}
+      {/* The line runs behind the events, where it cannot cross their text. Its dot stays on top. */}
+      {isToday && (
+        <View
+          style={[tw`absolute -ml-1 -mt-1 h-2.5 w-2.5 rounded-full bg-accent-mark`, nowStyle]}
+        />
+      )}
     </View>
   );
 }

@@ -13,10 +13,12 @@ import { useTheme } from "@/components/theme/use-theme";
 import { useSession } from "@/lib/session/account-context";
 import { type Destination, DESTINATIONS } from "./destinations";
 
-// Record routes whose first segment differs from their destination's.
+// Routes whose first segment differs from their destination's.
 const DESTINATION_BY_SEGMENT: Record<string, string> = {
   opportunities: "/pipeline",
   events: "/schedule",
+  attention: "/",
+  figure: "/dashboard",
 };
 
 function SidebarItem({ label, href, icon, tabName, Badge }: Destination): ReactNode {

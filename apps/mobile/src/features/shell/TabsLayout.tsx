@@ -1,9 +1,10 @@
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Touchable } from "@/components/controls/Touchable";
 import { Icon } from "@/components/display/Icon";
 import { Text } from "@/components/display/Text";
+import { FONT_FAMILIES } from "@/components/theme/fonts";
 import { useTheme } from "@/components/theme/use-theme";
 import { TAB_DESTINATIONS } from "./destinations";
 
@@ -30,7 +31,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             style={tw`min-h-15 flex-1 items-center justify-center gap-0.5`}
           >
             <Icon icon={icon} size={22} color={color} />
-            <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={isSelected && { fontFamily: FONT_FAMILIES.semibold }}
+            >
               {label}
             </Text>
             {Badge && (
@@ -48,6 +55,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 export function TabsLayout(): ReactNode {
   return (
     <Tabs
+      // Android's Back goes to Home. A browser's must retrace the tabs, or it would leave the app.
+      backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, title: "Roundbook" }}
     />

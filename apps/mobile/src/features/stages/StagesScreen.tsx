@@ -85,7 +85,7 @@ export function StagesScreen(): ReactNode {
       title="Stages"
       backTo="/settings"
       width="narrow"
-      createAction={{ label: "Add stage", onPress: () => setIsAdding(true) }}
+      createAction={{ label: "New stage", onPress: () => setIsAdding(true) }}
     >
       {query.data ? (
         <>

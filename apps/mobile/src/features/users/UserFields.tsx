@@ -47,7 +47,7 @@ export function UserFields({ form, userId }: UserFieldsProps): ReactNode {
         form={form}
         name="account"
         rule={USER_RULES.account}
-        hint="What they type to sign in, such as m.okafor"
+        hint="What they type to sign in, such as j.smith"
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="off"

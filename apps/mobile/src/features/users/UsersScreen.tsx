@@ -41,7 +41,7 @@ export function UsersScreen(): ReactNode {
       overline={matches && formatCount(matches.length, "person", "people")}
       backTo="/settings"
       layout="fixed"
-      createAction={{ label: "Add user", onPress: () => router.push("/settings/users/new") }}
+      createAction={{ label: "New user", onPress: () => router.push("/settings/users/new") }}
     >
       <SearchBox
         label="Search users"

@@ -55,6 +55,12 @@ export function formatCompactMoney(amount: Money | number, currency: string): st
   return text.replace(/\d(?=\D*$)/, `$&${unit?.suffix ?? ""}`);
 }
 
+/** The exact amount, or the compact one when the exact one is longer than `maxLength`. */
+export function formatMoneyToFit(amount: Money, currency: string, maxLength: number): string {
+  const exactText = formatMoney(amount, currency);
+  return exactText.length > maxLength ? formatCompactMoney(amount, currency) : exactText;
+}
+
 /** A decimal string as it appears in an input on this device. */
 export function toDecimalInput(decimal: string): string {
   return decimal.replace(/\.0+$/, "").replace(".", decimalSeparator);
