@@ -31,8 +31,9 @@ export class WorkLogReadingRepository {
       from && sql`l.occurred_at >= ${getDayStart(from, caller.timeZone)}`,
       to && sql`l.occurred_at < ${getDayStart(addIsoDays(to, 1), caller.timeZone)}`,
     ]);
-    // The page is chosen before the joins. Otherwise PostgreSQL joins every log, then sorts.
-    const logs = sql`(SELECT * FROM work_log l ${buildPageClauses(filter, page)})`;
+    // The page is chosen first, from an index alone. Otherwise PostgreSQL reads every log, then sorts.
+    const logs = sql`(SELECT * FROM work_log
+      WHERE id = ANY(ARRAY(SELECT id FROM work_log l ${buildPageClauses(filter, page)})))`;
     return caller.db.queryRows(sql`${buildWorkLogSelect(caller, logs)} ${NEWEST_FIRST}`);
   }
 
