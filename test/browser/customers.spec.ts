@@ -71,6 +71,12 @@ function waitForRows(page, expectedNames) {
 
 const toggleFilter = (page, name) => page.getByRole("checkbox", { name }).click();
 
+test("a manager's empty list leads to the import", async (t) => {
+  const page = await openPage(t, (await server.createCompany()).manager, "/customers");
+  await pressButton(page, "Import from a spreadsheet");
+  await waitForText(page, "Choose what to bring in");
+});
+
 test("acceptance check 2: the empty state shows, and an added customer appears in the list", async (t) => {
   const page = await openPage(t, (await server.createCompany()).owner, "/customers");
   await waitForText(page, "No customers yet. Add your first customer.");

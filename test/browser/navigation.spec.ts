@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createCustomer } from "../../apps/backend/testing/customer-fixtures.ts";
-import { findText, selectTab } from "./support/actions.ts";
-import { startBrowserSuite } from "./support/browser-suite.ts";
+import {
+  createOpportunity,
+  moveOpportunity,
+} from "../../apps/backend/testing/opportunity-fixtures.ts";
+import { findButton, findText, selectTab, waitForText } from "./support/actions.ts";
+import { startBrowserSuite, WIDE_VIEWPORT } from "./support/browser-suite.ts";
 
 const { server, openPage } = await startBrowserSuite();
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
@@ -36,4 +40,19 @@ test("on a small phone, a customer's tab labels are not truncated", async (t) =>
     (label) => label.scrollWidth - label.clientWidth,
   );
   assert.equal(hiddenWidth, 0);
+});
+
+test("the Dashboard abbreviates an amount that is too long for its card or cell", async (t) => {
+  const { manager, owner } = await server.createCompany();
+  const { id } = await createCustomer(owner);
+  await moveOpportunity(
+    owner,
+    await createOpportunity(owner, id, { amount: "999999999999.99" }),
+    "Won",
+  );
+  const page = await openPage(t, manager, "/dashboard", SMALL_PHONE);
+  await waitForText(findButton(page, /^Won value: /), "$1T");
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await waitForText(page, "Weighted, closing");
+  await waitForText(findButton(page, /^Olivia Owner, Won: /), "$1T");
 });

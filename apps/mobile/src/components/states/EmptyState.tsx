@@ -11,9 +11,16 @@ type EmptyStateProps = {
   detail?: string;
   icon?: LucideIcon;
   action?: ButtonProps | false;
+  secondaryAction?: ButtonProps | false;
 };
 
-export function EmptyState({ message, detail, icon, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  message,
+  detail,
+  icon,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactNode {
   const { tw } = useTheme();
   return (
     <View style={tw.style("items-center gap-3 px-6", icon ? "py-10" : "py-6")}>
@@ -29,6 +36,7 @@ export function EmptyState({ message, detail, icon, action }: EmptyStateProps): 
         ) : null}
       </View>
       {action && <Button variant="secondary" {...action} />}
+      {secondaryAction && <Button variant="link" {...secondaryAction} />}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { EmptyState } from "@/components/states/EmptyState";
 import { formatNumber } from "@/lib/format/numbers";
+import { useHasRole } from "@/lib/session/account-context";
 import { BulkActions } from "../bulk-changes/BulkActions";
 import { SelectableCustomerRow } from "../bulk-changes/SelectableCustomerRow";
 import { SelectAllCheckbox } from "../bulk-changes/SelectAllCheckbox";
@@ -20,11 +21,17 @@ import { CustomerSearchBox } from "./CustomerSearchBox";
 import { CustomerTableHead } from "./CustomerTable";
 import { useListParams } from "./use-list-params";
 
+const IMPORT_ACTION = {
+  label: "Import from a spreadsheet",
+  onPress: () => router.push("/settings/imports"),
+};
+
 function openCustomerForm(): void {
   router.push("/customers/new");
 }
 
 export function CustomersScreen(): ReactNode {
+  const isManager = useHasRole("manager");
   const isTable = useHasMultipleColumns();
   const { filters, sort, clearFilters } = useListParams();
   const { query, customers } = useCustomersQuery({ ...filters, sort });
@@ -51,6 +58,7 @@ export function CustomersScreen(): ReactNode {
       icon={BuildingIcon}
       message="No customers yet. Add your first customer."
       action={{ label: "Add customer", onPress: openCustomerForm }}
+      secondaryAction={isManager && IMPORT_ACTION}
     />
   );
   // The previous filter's empty result says nothing about the list that is loading.
