@@ -32,8 +32,8 @@ export function getEarliestStart(instant: Date): Date {
 /** Selects an EventDto for each row of `source`. The LIMITs keep the joins as lookups by key. */
 export function buildEventSelect(caller: Caller, source: Sql): Sql {
   return sql`
-    SELECT e.id, e.organizer_id, e.title, e.type, e.start_at, e.end_at, e.location, e.cancelled_at,
-      e.updated_at, c.id AS customer_id, c.name AS customer_name,
+    SELECT e.id, e.company_id, e.organizer_id, e.title, e.type, e.start_at, e.end_at, e.location,
+      e.cancelled_at, e.updated_at, c.id AS customer_id, c.name AS customer_name,
       o.id AS opportunity_id, o.title AS opportunity_title,
       (SELECT display_name FROM app_user WHERE id = e.organizer_id) AS organizer_name,
       (SELECT id FROM work_log

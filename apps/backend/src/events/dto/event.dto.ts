@@ -28,6 +28,7 @@ export class AttendeeDto {
 
 export class EventDto {
   @Field(IdType) id!: string;
+  @Field(IdType) companyId!: string;
   @Field(IdType) organizerId!: string;
   @Field(StringType) organizerName!: string;
   @Field(StringType) title!: string;
