@@ -41,6 +41,7 @@ function subscribeToChanges(
     subscribeToSocketEvent("invitation:new", syncSoon),
     subscribeToSocketEvent("attendee:updated", syncSoon),
     subscribeToSocketEvent("event:changed", syncSoon),
+    subscribeToSocketEvent("import:finished", () => scheduleSync(LONG_DELAY_MS)),
     subscribeToSocketEvent("opportunity:changed", () => scheduleSync(LONG_DELAY_MS)),
     subscribeToSocketEvent("notice:new", syncSoon),
     subscribeToSocketEvent("customer:claimed", ({ customerId }) =>
