@@ -45,20 +45,20 @@ test("offline search, filters and sorts give the server's rows in the server's o
   );
   const book = (await openSyncedBook(t, owner)).getBook();
 
-  const sometimes = (...values) =>
+  const buildOptionalArbitrary = (...values) =>
     fc.oneof(
       { arbitrary: fc.constant(undefined), weight: 3 },
       { arbitrary: fc.constantFrom(...values), weight: 1 },
     );
   const randomQuery = fc.record({
-    q: sometimes(...SEARCH_TEXTS),
+    q: buildOptionalArbitrary(...SEARCH_TEXTS),
     sort: fc.constantFrom("name", "lastVisit"),
-    groupId: sometimes(...groups.map(({ id }) => id)),
-    ownerId: sometimes(owner.id),
-    tag: sometimes(...TAGS),
-    unowned: sometimes(true, false),
-    watched: sometimes(true, false),
-    visitOverdue: sometimes(true),
+    groupId: buildOptionalArbitrary(...groups.map(({ id }) => id)),
+    ownerId: buildOptionalArbitrary(owner.id),
+    tag: buildOptionalArbitrary(...TAGS),
+    unowned: buildOptionalArbitrary(true, false),
+    watched: buildOptionalArbitrary(true, false),
+    visitOverdue: buildOptionalArbitrary(true),
   });
   const queries = [
     ...SEARCH_TEXTS.map((q) => ({ q })),

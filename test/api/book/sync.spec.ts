@@ -58,7 +58,7 @@ test("an interrupted first sync shows no book, and resumes with the missing page
   assert.equal(requestPaths.lastIndexOf(requestPaths[1]), 1);
 });
 
-test("a bucket that a killed app did not update is readable, and mended by the next sync", async (t) => {
+test("a bucket that a killed app did not update is readable, and repaired by the next sync", async (t) => {
   const { owner, customer } = await createCompanyWithBook(server);
   const { store, storage } = await openSyncedBook(t, owner);
   const earlierEntry = storage.valuesByKey.get(getStorageKey(customer));

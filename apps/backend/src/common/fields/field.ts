@@ -33,7 +33,7 @@ function deriveLabel(property: string): string {
 export function Field(type: FieldType, options: FieldOptions = {}): PropertyDecorator {
   const { optional = false, nullable = false, description } = options;
 
-  const normalize = (value: unknown): unknown => {
+  const normalizeValue = (value: unknown): unknown => {
     const normalized = type.normalize ? type.normalize(value) : value;
     return nullable && normalized === "" ? null : normalized;
   };
@@ -52,7 +52,7 @@ export function Field(type: FieldType, options: FieldOptions = {}): PropertyDeco
       nullable,
       description,
     } as ApiPropertyOptions),
-    Transform(({ value }) => normalize(value)),
+    Transform(({ value }) => normalizeValue(value)),
     ValidateIf(
       (_dto, value) => !(optional && value === undefined) && !(nullable && value === null),
     ),

@@ -18,7 +18,7 @@ export function FormError<Values extends FieldValues>({
       message={form.error.message}
       detail="Reload brings in their changes and keeps what you typed."
     >
-      <Button variant="secondary" label="Reload" onPress={form.reload} />
+      <Button variant="secondary" label="Reload" onPress={form.reloadValues} />
     </Notice>
   );
 }

@@ -34,8 +34,8 @@ export type AppForm<Values extends FieldValues> = {
   /** After Reload: the other person's values of the fields that both people changed. */
   theirValues: Partial<Values>;
   /** Resolves to true when the write succeeded. */
-  submit: () => Promise<boolean>;
-  reload: () => Promise<void>;
+  submitValues: () => Promise<boolean>;
+  reloadValues: () => Promise<void>;
 };
 
 export function useAppForm<Values extends FieldValues>({
@@ -66,7 +66,7 @@ export function useAppForm<Values extends FieldValues>({
       setError({ message: getErrorMessage(cause), isConflict: hasErrorCode(cause, "conflict") });
   };
 
-  const submit = async (): Promise<boolean> => {
+  const submitValues = async (): Promise<boolean> => {
     let isSaved = false;
     setError(undefined);
     await fields.handleSubmit(async (submittedValues) => {
@@ -80,7 +80,7 @@ export function useAppForm<Values extends FieldValues>({
     return isSaved;
   };
 
-  const reload = async (): Promise<void> => {
+  const reloadValues = async (): Promise<void> => {
     const latestValues = (await fetchLatestValues?.()) ?? values;
     const theirChanges = diffValues(latestValues, fields.formState.defaultValues);
     const myChanges = getChangedValues(fields);
@@ -103,7 +103,7 @@ export function useAppForm<Values extends FieldValues>({
     isSubmitting,
     error,
     theirValues,
-    submit,
-    reload: () => reload().catch(showError),
+    submitValues,
+    reloadValues: () => reloadValues().catch(showError),
   };
 }

@@ -49,7 +49,7 @@ export function useFormFrame<Values extends FieldValues>(
   useEffect(() => (canLoseChanges ? preventTabClose() : undefined), [canLoseChanges]);
 
   const saveForm = async (): Promise<void> => {
-    if (!(await form.submit())) return;
+    if (!(await form.submitValues())) return;
     isSaved.current = true;
     await draft.discard();
     onSaved(form.fields.getValues());

@@ -66,7 +66,7 @@ export function AuthenticatorSetup({ setup, onConfirmed }: AuthenticatorSetupPro
       <FormError form={form} />
       <Button
         label="Confirm code"
-        onPress={form.submit}
+        onPress={form.submitValues}
         isBusy={form.isSubmitting}
         needsConnection
       />

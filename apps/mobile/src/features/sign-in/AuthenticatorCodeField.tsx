@@ -12,7 +12,7 @@ export function AuthenticatorCodeField({ form }: { form: AppForm<{ code: string 
       hidesRequiredMark
       keyboardType="number-pad"
       autoComplete="one-time-code"
-      onSubmitEditing={() => void form.submit()}
+      onSubmitEditing={() => void form.submitValues()}
     />
   );
 }

@@ -26,11 +26,11 @@ export function RequiredPasswordStep(): ReactNode {
         form={form}
         name="newPassword"
         enterKeyHint="go"
-        onSubmitEditing={() => void form.submit()}
+        onSubmitEditing={() => void form.submitValues()}
       />
       <Button
         label="Save password"
-        onPress={form.submit}
+        onPress={form.submitValues}
         isBusy={form.isSubmitting}
         needsConnection
       />

@@ -13,7 +13,8 @@ export function RequiredTwoStep(): ReactNode {
   const setupQuery = useRequiredTwoStepSetupQuery();
   const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
   // The request also fails when the company has stopped requiring the step.
-  const refetch = (): Promise<unknown> => Promise.all([refreshSession(), setupQuery.refetch()]);
+  const refetchSetup = (): Promise<unknown> =>
+    Promise.all([refreshSession(), setupQuery.refetch()]);
 
   if (recoveryCodes) {
     return (
@@ -30,7 +31,7 @@ export function RequiredTwoStep(): ReactNode {
       {setupQuery.data ? (
         <AuthenticatorSetup setup={setupQuery.data} onConfirmed={setRecoveryCodes} />
       ) : (
-        <QueryFallback query={{ ...setupQuery, refetch }} />
+        <QueryFallback query={{ ...setupQuery, refetch: refetchSetup }} />
       )}
       <SignOutButton />
     </SignInFrame>

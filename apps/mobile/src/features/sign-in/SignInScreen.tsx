@@ -81,9 +81,9 @@ export function SignInScreen(): ReactNode {
         hidesRequiredMark
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={() => void form.submit()}
+        onSubmitEditing={() => void form.submitValues()}
       />
-      <Button label="Sign in" onPress={form.submit} isBusy={form.isSubmitting} />
+      <Button label="Sign in" onPress={form.submitValues} isBusy={form.isSubmitting} />
     </SignInFrame>
   );
 }

@@ -47,12 +47,12 @@ export function TwoStepCodeForm({ login, onCancel }: TwoStepCodeFormProps): Reac
           hidesRequiredMark
           autoCapitalize="none"
           autoCorrect={false}
-          onSubmitEditing={() => void form.submit()}
+          onSubmitEditing={() => void form.submitValues()}
         />
       ) : (
         <AuthenticatorCodeField form={form} />
       )}
-      <Button label="Sign in" onPress={form.submit} isBusy={form.isSubmitting} />
+      <Button label="Sign in" onPress={form.submitValues} isBusy={form.isSubmitting} />
       <View style={tw`flex-row flex-wrap justify-between`}>
         <Button variant="link" label="Cancel" onPress={onCancel} />
         <Button
