@@ -11,7 +11,7 @@ import { startBrowserSuite } from "./support/browser-suite.ts";
 
 const { server, openPage } = await startBrowserSuite();
 
-const OPPORTUNITIES_FILE = `Projekt;Company;Value;Stage;Closing Date;Owner
+const OPPORTUNITIES_FILE = `Vorhaben;Company;Value;Stage;Closing Date;Owner
 Showroom refit;东方瓷砖公司;12.500,50;Quote sent;01/02/2030;Александра Константиновна Воронцова-Дашкова
 Frost-proof porcelain paving for the riverside terraces and all four courtyards;Grün Straßenbau;800;Closed Won;03/04/2024;Olivia Owner
 Roof tiles;Acme;ask Jo;Lead;05/06/2030;`;
@@ -41,7 +41,7 @@ test("a manager maps, previews and imports a file, then downloads its refused ro
 
   await waitForText(page, "Choose the column for Title");
   await assertAccessible(page, "import-columns");
-  await selectOption(page, "Projekt", "Title");
+  await selectOption(page, "Vorhaben", "Title");
   await pressButton(page, "Continue");
 
   await waitForText(page, "What does “01/02/2030” mean?");

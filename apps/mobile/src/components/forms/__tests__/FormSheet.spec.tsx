@@ -1,7 +1,7 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 import { ApiError } from "@/lib/api/api-error";
+import { pickDate } from "../../../../testing/pick-date";
 import { renderSignedIn } from "../../../../testing/render-signed-in";
 import { DateField } from "../DateField";
 import { FormSheet } from "../FormSheet";
@@ -27,14 +27,6 @@ function NoteForm({ onSubmit = jest.fn(), onClose = jest.fn(), fetchLatestValues
 const typeSummary = (text) => fireEventAsync.changeText(screen.getByLabelText("Summary"), text);
 const pressButton = async (name) =>
   fireEventAsync.press(await screen.findByRole("button", { name }));
-
-async function pickDate(date: Date) {
-  const { onValueChange } =
-    Platform.OS === "android"
-      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
-      : screen.UNSAFE_getByType("DateTimePicker").props;
-  await act(async () => onValueChange({}, date));
-}
 
 test("a missing required field blocks the submit", async () => {
   const onSubmit = jest.fn();

@@ -2,6 +2,7 @@ import { DEFAULT_STAGES } from "@roundbook/domain/stages";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { api } from "@/lib/api/client";
 import { opportunitiesApi } from "@/lib/api/resources/opportunities";
+import { pickDate } from "../../../../testing/pick-date";
 import { renderSignedIn } from "../../../../testing/render-signed-in";
 import { BoardScreen } from "../BoardScreen";
 
@@ -47,12 +48,7 @@ test("Move to… submits a report with a date from the native picker", async () 
   await pressControl("button", "Move Showroom floors to…");
   await pressControl("radio", "Proposal");
   await pressControl("button", "Sent on: not set");
-  await fireEventAsync(
-    screen.UNSAFE_getByType("DateTimePicker"),
-    "valueChange",
-    {},
-    new Date(2027, 0, 7, 23, 30),
-  );
+  await pickDate(new Date(2027, 0, 7, 23, 30));
   await pressControl("button", "Submit and move");
 
   await waitFor(() => expect(moveOpportunity).toHaveBeenCalled());
