@@ -70,17 +70,21 @@ test("failed sign-ins on both servers count towards one limit", async () => {
   assert.deepEqual(statuses, [...Array(FAILURE_LIMITS.accountAndAddress).fill(401), 429, 429]);
 });
 
-test("an open socket still gets events and its sign-out after a database restart", async (context) => {
+test("an open socket still gets events and its sign-out after database restarts", async (context) => {
   const { client } = await createSalesperson();
   const { socket, received } = await connectTestSocket(context, client);
-  await cluster.stop("immediate");
-  await cluster.start();
 
-  // Events are not replayed, so claims repeat until the second server is listening again.
-  await waitUntil(async () => {
-    await claimNewCustomer();
-    return received.length > 0;
-  });
+  // A pool slot that leaks at each restart stops every event by the second one.
+  for (let restartCount = 0; restartCount < 2; restartCount++) {
+    await cluster.stop("immediate");
+    await cluster.start();
+    const customerIds = [];
+    // Events are not replayed, so claims repeat until the second server is listening again.
+    await waitUntil(async () => {
+      customerIds.push(await claimNewCustomer());
+      return received.some(({ payload }) => customerIds.includes(payload.customerId));
+    });
+  }
   await first.createClient(client).post("/auth/logout");
   await waitUntil(() => socket.disconnected);
 });

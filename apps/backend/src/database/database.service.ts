@@ -9,6 +9,7 @@ import { hashToken } from "../common/tokens.ts";
 import { Settings } from "../settings.ts";
 import { ConnectionWatchdog } from "./connection-watchdog.ts";
 import { describeConnectionError } from "./database-errors.ts";
+import { releaseEndedClients } from "./pool.ts";
 import { mapRows, Transaction } from "./transaction.ts";
 
 type Work<Context, Result> = (context: Context) => Promise<Result>;
@@ -64,7 +65,10 @@ export class DatabaseService implements OnApplicationShutdown {
 
   /** Connections for LISTEN and NOTIFY, kept apart so that they never wait behind requests. */
   createNotificationPool(size: number): Pool {
-    return this.watchdog.createPool(size);
+    const pool = this.watchdog.createPool(size);
+    // socket.io's PostgreSQL adapter reconnects without releasing its previous client.
+    releaseEndedClients(pool);
+    return pool;
   }
 
   async onApplicationShutdown(): Promise<void> {

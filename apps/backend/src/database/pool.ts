@@ -1,6 +1,6 @@
 import type { Socket } from "node:net";
 import { Logger } from "@nestjs/common";
-import { type ClientBase, Pool, TypeOverrides, types } from "pg";
+import { type ClientBase, Pool, type PoolClient, TypeOverrides, types } from "pg";
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
@@ -72,4 +72,19 @@ export function createPool(databaseUrl: string, size: number, createSocket: () =
     client.on("error", (error) => logger.warn(`Database connection lost: ${error.message}`)),
   );
   return pool;
+}
+
+/** Frees the slot of a client whose connection has ended, if its holder has not released it. */
+export function releaseEndedClients(pool: Pool): void {
+  const acquiredClients = new Set<PoolClient>();
+  pool.on("acquire", (client) => acquiredClients.add(client));
+  pool.on("release", (_error, client) => acquiredClients.delete(client));
+  pool.on("connect", (client) =>
+    client.once("end", () =>
+      // A second release throws, so the holder's own error handling runs first.
+      setImmediate(() => {
+        if (acquiredClients.has(client)) client.release(true);
+      }),
+    ),
+  );
 }
