@@ -68,6 +68,11 @@ export class Transaction {
     this.sendStatement(statement).catch(() => undefined);
   }
 
+  /** For work that grows with the company. Lasts until the transaction ends. */
+  async extendStatementTimeout(): Promise<void> {
+    await this.client.query("SET LOCAL statement_timeout = '5min'");
+  }
+
   async commit(): Promise<void> {
     // COMMIT of a transaction in which a statement failed rolls back without an error.
     const { command } = await this.client.query("COMMIT");

@@ -103,7 +103,7 @@ export class DuplicatesRepository {
 
   /** Reads every match key of the company, which can take longer than a request may. */
   async correctRepeatFlags(tenant: Tenant): Promise<void> {
-    await tenant.db.execute(sql`SET LOCAL statement_timeout = '5min'`);
+    await tenant.db.extendStatementTimeout();
     await tenant.db.execute(sql`
       WITH incorrect AS MATERIALIZED (
         SELECT * FROM (

@@ -79,7 +79,7 @@ function buildUserLookup(userId: Sql): Sql {
 export class ExportsRepository {
   /** A sort of the whole book can outlast the usual statement timeout. */
   async extendStatementTimeout(caller: Caller): Promise<void> {
-    await caller.db.execute(sql`SET LOCAL statement_timeout = '5min'`);
+    await caller.db.extendStatementTimeout();
   }
 
   async countRows(caller: Caller, kind: TransferKind, filters: ExportQueryDto): Promise<number> {

@@ -61,6 +61,7 @@ export class GroupsRepository {
 
   /** Ungroups the group's customers, deleted ones included, and records that in their history. */
   async deleteGroup(caller: Caller, { id, name }: GroupDto): Promise<void> {
+    await caller.db.extendStatementTimeout();
     // An edit locks its customer and then the group, so the opposite order here would deadlock.
     await caller.db.execute(sql`
       SELECT count(*) FROM (SELECT FROM customer WHERE group_id = ${id} ORDER BY id FOR NO KEY UPDATE) c`);
