@@ -16,6 +16,8 @@ export function spawnExpo(
     env: {
       ...process.env,
       EXPO_OFFLINE: "1",
+      // Metro cannot serve a lazy chunk from outside its project, and the app lies outside dev/mobile.
+      EXPO_NO_METRO_LAZY: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_NO_TYPESCRIPT_SETUP: "1",
       ...environment,
