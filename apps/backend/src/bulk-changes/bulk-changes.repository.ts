@@ -5,9 +5,10 @@ import { buildCustomerEditability } from "../access/visibility.ts";
 import { buildCustomerFilterCondition } from "../customers/customer-sql.ts";
 import type { CustomerFields } from "../customers/customers.repository.ts";
 import type { CustomerDto } from "../customers/dto/customer.dto.ts";
+import { buildFieldChangesInsert } from "../customers/field-change-sql.ts";
 import type { FieldChange } from "../customers/field-changes.ts";
 import { joinConditions, sql, Sql } from "../database/sql.ts";
-import { buildBulkInsert, buildBulkUpdate } from "../imports/records/bulk-sql.ts";
+import { buildBulkUpdate } from "../imports/records/bulk-sql.ts";
 import type { CustomerSelectionDto } from "./dto/bulk-change.dto.ts";
 
 export type SelectedCustomer = CustomerFields & Pick<CustomerDto, "id" | "groupName">;
@@ -58,13 +59,6 @@ export class BulkChangesRepository {
     await caller.db.execute(
       buildBulkUpdate("customer", { id: "uuid", groupId: "uuid", tags: "text[]" }, rows),
     );
-    await caller.db.execute(
-      buildBulkInsert(
-        "customer_field_change",
-        { customerId: "uuid", field: "text", oldValue: "text", newValue: "text" },
-        changes,
-        { byUserId: caller.userId, createdAt: caller.now },
-      ),
-    );
+    await caller.db.execute(buildFieldChangesInsert(caller, changes));
   }
 }

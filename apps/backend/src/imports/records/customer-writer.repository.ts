@@ -5,6 +5,7 @@ import {
   type SearchableCustomer,
 } from "@roundbook/domain/search";
 import type { Caller } from "../../access/caller.ts";
+import { buildFieldChangesInsert } from "../../customers/field-change-sql.ts";
 import { listFieldChanges } from "../../customers/field-changes.ts";
 import { sql } from "../../database/sql.ts";
 import { buildBulkInsert, buildBulkUpdate } from "./bulk-sql.ts";
@@ -107,13 +108,6 @@ export class CustomerWriterRepository implements RecordWriter<CustomerRecord> {
         customerId: after.id,
       })),
     );
-    await caller.db.execute(
-      buildBulkInsert(
-        "customer_field_change",
-        { customerId: "uuid", field: "text", oldValue: "text", newValue: "text" },
-        changes,
-        { byUserId: caller.userId, createdAt: caller.now },
-      ),
-    );
+    await caller.db.execute(buildFieldChangesInsert(caller, changes));
   }
 }
